@@ -1,0 +1,11 @@
+module.exports = (api) => {
+  api.cache(true);
+  return {
+    presets: ['babel-preset-expo'],
+    env: {
+      production: { plugins: ['react-native-paper/babel'] },
+      // Jest runs CommonJS, where import() needs this transform.
+      test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+    },
+  };
+};
