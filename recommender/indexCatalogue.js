@@ -1,0 +1,80 @@
+/** @import { Benchmark, BenchmarkConditions, Candidates, Catalogue } from './types.js' */
+/** @import { Game, Part, Resolution, Tier, TierRule } from './types.js' */
+import { PART_CATEGORIES } from './constants.js';
+import { compareByPrice } from './prices.js';
+
+const CANDIDATE_CATEGORIES = PART_CATEGORIES.filter((category) => category !== 'case');
+
+/**
+ * @typedef {object} CatalogueIndex
+ * @property {string} version
+ * @property {string} publishedAt
+ * @property {Game[]} games In catalogue order.
+ * @property {Map<string, Game>} gamesById
+ * @property {Map<string, Part>} partsById
+ * @property {Part[]} curatedCases In catalogue order.
+ * @property {Record<Tier, TierRule>} tierRules
+ * @property {Record<Tier, Candidates>} candidatesByTier
+ * @property {Map<string, Map<string, Benchmark>>} benchmarks By `getBenchmarkKey`, then game id.
+ * @property {Map<string, BenchmarkConditions>} conditionsById
+ */
+
+/**
+ * @param {string | null} gpuId `null` for integrated graphics.
+ * @param {string} cpuId
+ * @param {Resolution} resolution
+ */
+export function getBenchmarkKey(gpuId, cpuId, resolution) {
+  return `${gpuId ?? ''}|${cpuId}|${resolution}`;
+}
+
+function indexById(records) {
+  return new Map(records.map((record) => [record.id, record]));
+}
+
+function indexBenchmarks(benchmarks) {
+  const index = new Map();
+  for (const benchmark of benchmarks) {
+    const key = getBenchmarkKey(benchmark.gpuId, benchmark.cpuId, benchmark.resolution);
+    const byGameId = index.get(key);
+    if (byGameId) byGameId.set(benchmark.gameId, benchmark);
+    else index.set(key, new Map([[benchmark.gameId, benchmark]]));
+  }
+  return index;
+}
+
+function sortCandidates(tierRule, partsById) {
+  return Object.fromEntries(
+    CANDIDATE_CATEGORIES.map((category) => [
+      category,
+      (tierRule.candidates[category] ?? [])
+        .map((partId) => partsById.get(partId))
+        .filter(Boolean)
+        .sort(compareByPrice),
+    ]),
+  );
+}
+
+/**
+ * Builds the look-up maps that the recommender reads. Call it once per catalogue version.
+ *
+ * @param {Catalogue} catalogue
+ * @returns {CatalogueIndex}
+ */
+export function indexCatalogue(catalogue) {
+  const partsById = indexById(catalogue.parts);
+  return {
+    version: catalogue.version,
+    publishedAt: catalogue.publishedAt,
+    games: catalogue.games,
+    gamesById: indexById(catalogue.games),
+    partsById,
+    curatedCases: catalogue.parts.filter((part) => part.category === 'case' && part.specs.curated),
+    tierRules: Object.fromEntries(catalogue.tierRules.map((rule) => [rule.tier, rule])),
+    candidatesByTier: Object.fromEntries(
+      catalogue.tierRules.map((rule) => [rule.tier, sortCandidates(rule, partsById)]),
+    ),
+    benchmarks: indexBenchmarks(catalogue.benchmarks),
+    conditionsById: indexById(catalogue.benchmarkConditions),
+  };
+}

@@ -1,0 +1,88 @@
+/** @import { BuildInput, BuildParts, FailureReason, Part, Prediction, Tier } from './types.js' */
+/** @import { CompatibilityChecks } from './checkCompatibility.js' */
+/** @import { CatalogueIndex } from './indexCatalogue.js' */
+import { checkCompatibility } from './checkCompatibility.js';
+import { findMinBy } from './collections.js';
+import { PART_CATEGORIES } from './constants.js';
+import { getCandidates } from './getCandidates.js';
+import { getFailureReasons } from './getFailureReasons.js';
+import { predictFramerates } from './predictFramerates.js';
+import { compareByPrice, getTotalPence } from './prices.js';
+import { resolveTier } from './resolveTier.js';
+import { selectInternalParts, selectParts } from './selectParts.js';
+
+/**
+ * @typedef {object} GpuSwap
+ * @property {Part} preferredGpu The card that selection takes without the limits of a case.
+ * @property {FailureReason[]} reasons Why no build with that card fits this case.
+ * @property {number} priceDifferencePence The selected card's price minus the preferred card's.
+ *
+ * @typedef {object} FittingRecommendation
+ * @property {'ok'} status
+ * @property {Tier} tier
+ * @property {Record<string, string | null>} partIds
+ * @property {BuildParts} parts
+ * @property {number} totalPence
+ * @property {Prediction[]} predictions
+ * @property {CompatibilityChecks} compatibilityChecks
+ * @property {GpuSwap | null} gpuSwap
+ *
+ * @typedef {{status: 'no_fit', tier: Tier, failureReasons: FailureReason[]}} FailedRecommendation
+ * @typedef {FittingRecommendation | FailedRecommendation} Recommendation
+ */
+
+function selectInCheapestCase(candidates, curatedCases) {
+  const builds = [...curatedCases]
+    .sort(compareByPrice)
+    .map((casePart) => selectParts(candidates, casePart))
+    .filter(Boolean)
+    .map((parts) => ({ parts, totalPence: getTotalPence(parts) }));
+  const cheapest = findMinBy(builds, (build) => build.totalPence);
+  return cheapest ? { parts: cheapest.parts } : { failureReasons: [{ code: 'no_case_fits' }] };
+}
+
+function selectInCase(candidates, casePart) {
+  if (!casePart?.specs.curated) return { failureReasons: [{ code: 'case_unavailable' }] };
+  const parts = selectParts(candidates, casePart);
+  return parts ? { parts } : { failureReasons: getFailureReasons(candidates, casePart) };
+}
+
+function getGpuSwap(candidates, parts) {
+  const preferredGpu = selectInternalParts(candidates).gpu;
+  if (preferredGpu === parts.gpu) return null;
+  return {
+    preferredGpu,
+    reasons: getFailureReasons({ ...candidates, gpu: [preferredGpu] }, parts.case),
+    priceDifferencePence: parts.gpu.pricePence - preferredGpu.pricePence,
+  };
+}
+
+/**
+ * Recommends one checked, priced build, or says why none exists.
+ *
+ * @param {CatalogueIndex} catalogueIndex
+ * @param {BuildInput} input
+ * @returns {Recommendation}
+ */
+export function recommendBuild(catalogueIndex, input) {
+  const tier = resolveTier(catalogueIndex, input);
+  const candidates = getCandidates(catalogueIndex, input);
+  const { parts, failureReasons } =
+    input.caseId === null
+      ? selectInCheapestCase(candidates, catalogueIndex.curatedCases)
+      : selectInCase(candidates, catalogueIndex.partsById.get(input.caseId));
+  if (!parts) return { status: 'no_fit', tier, failureReasons };
+
+  return {
+    status: 'ok',
+    tier,
+    partIds: Object.fromEntries(
+      PART_CATEGORIES.map((category) => [category, parts[category]?.id ?? null]),
+    ),
+    parts,
+    totalPence: getTotalPence(parts),
+    predictions: predictFramerates(catalogueIndex, input, parts),
+    compatibilityChecks: checkCompatibility(parts),
+    gpuSwap: getGpuSwap(candidates, parts),
+  };
+}
