@@ -1,0 +1,12 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import Typography from './Typography';
+
+/** An error beside the item that it concerns, announced when it appears. */
+export default function ErrorText({ children }) {
+  useAnnouncement(children);
+  return (
+    <Typography role="alert" aria-live="assertive" variant="caption" tone="error">
+      {children}
+    </Typography>
+  );
+}

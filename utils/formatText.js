@@ -1,0 +1,15 @@
+/** Formats a count with a regular English noun: "1 game", "3 games". */
+export function formatCount(count, noun) {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** Joins items as "A, B and C". */
+export function formatList(items, conjunction = 'and') {
+  if (items.length < 2) return items.join('');
+  return `${items.slice(0, -1).join(', ')} ${conjunction} ${items.at(-1)}`;
+}
+
+/** Upper-cases the first letter. */
+export function capitalise(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
