@@ -1,12 +1,39 @@
 """The SQLAlchemy base class, the engine and the per-request session."""
 
 from collections.abc import AsyncIterator
-from typing import Annotated
+from datetime import datetime
+from typing import Annotated, Any, ClassVar
 
+import psycopg
 from fastapi import Depends, Request
-from sqlalchemy import MetaData
-from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy import DateTime, MetaData, Text, exc
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
 from sqlalchemy.orm import DeclarativeBase
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+POOL_TIMEOUT_SECONDS = 10
+
+# Keepalives detect a database host that disappears without closing its connections.
+CONNECTION_PARAMETERS: dict[str, Any] = {
+    "connect_timeout": 5,
+    "keepalives_idle": 15,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 30_000,
+}
+
+DATABASE_OUTAGE_ERRORS = (
+    exc.OperationalError,
+    exc.InterfaceError,
+    exc.TimeoutError,
+    psycopg.OperationalError,
+)
 
 
 class Base(DeclarativeBase):
@@ -18,10 +45,22 @@ class Base(DeclarativeBase):
             "pk": "pk_%(table_name)s",
         }
     )
+    type_annotation_map: ClassVar = {datetime: DateTime(timezone=True), str: Text}
 
 
-def create_database_engine(database_url: str) -> AsyncEngine:
-    return create_async_engine(database_url)
+def create_database_engine(database_url: str, pool_size: int = 5) -> AsyncEngine:
+    return create_async_engine(
+        database_url,
+        pool_size=pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        connect_args=CONNECTION_PARAMETERS,
+        hide_parameters=True,
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, expire_on_commit=False)
 
 
 async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
@@ -29,4 +68,5 @@ async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
         yield session
 
 
-DatabaseSession = Annotated[AsyncSession, Depends(get_session)]
+# The function scope releases the connection before the response is sent to a slow client.
+DatabaseSession = Annotated[AsyncSession, Depends(get_session, scope="function")]

@@ -1,0 +1,20 @@
+from typing import Literal
+
+from fastapi import APIRouter
+from sqlalchemy import select
+
+from kitted.database import DatabaseSession
+from kitted.wire import WireModel
+
+router = APIRouter(tags=["health"])
+
+
+class Health(WireModel):
+    status: Literal["ok"]
+
+
+@router.get("/health")
+async def get_health(session: DatabaseSession) -> Health:
+    """Answer 200 when the database answers, and 503 otherwise."""
+    await session.execute(select(1))
+    return Health(status="ok")
