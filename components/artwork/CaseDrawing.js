@@ -1,22 +1,38 @@
 import { useId } from 'react';
 import Svg, { Defs, Ellipse, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
 
+import { palette } from '../../styles/theme';
 import { computeCaseGeometry } from './caseGeometry';
 
-const palette = { selection: '#7B61FF', link: '#A594FF', teal: '#4FD1C5', orange: '#FF8A00' };
-
 const FINISHES = {
-  black: { top: '#525C7C', side: '#363E5A', front: '#272D45', vent: '#2B324B', edge: '#8792B8' },
-  white: { top: '#FAFBFF', side: '#DFE4F0', front: '#B7C0D6', vent: '#B7C0D6', edge: '#FFFFFF' },
+  black: {
+    top: '#566083',
+    sideLit: '#465073',
+    sideUnlit: '#2C334E',
+    front: '#2A3150',
+    vent: '#1B2038',
+    mesh: '#4A5478',
+    edge: '#98A3CC',
+  },
+  white: {
+    top: '#FAFBFF',
+    sideLit: '#EEF1F9',
+    sideUnlit: '#CBD2E6',
+    front: '#B4BDD6',
+    vent: '#98A3C2',
+    mesh: '#C5CCE0',
+    edge: '#FFFFFF',
+  },
 };
 const MATERIALS = {
   shadow: '#070914',
-  chamberLit: '#4A38B0',
-  chamberUnlit: '#0D0F24',
+  chamberLit: '#6048E0',
+  chamberUnlit: '#110F2E',
   board: '#11142B',
-  partTop: '#7F86B8',
-  partSide: '#454C78',
-  partFront: '#252A4A',
+  partTop: '#6A69B4',
+  partSide: '#3A3F70',
+  partFront: '#1E2142',
+  gpuLight: '#CFC5FF',
   glass: '#FFFFFF',
   woodLit: '#E0A868',
   woodUnlit: '#9A6232',
@@ -30,28 +46,39 @@ export default function CaseDrawing({ specs, size, hasGpu, isToScale }) {
   const finish = FINISHES[specs.color];
   const lightWidth = Math.max(6, mmPerPoint * 0.9);
   const getPaint = (name) => `url(#${id}${name})`;
+  const fanRingPaint = {
+    fill: MATERIALS.shadow,
+    fillOpacity: 0.8,
+    stroke: getPaint('light'),
+    strokeWidth: lightWidth,
+  };
+  const fanBladePaint = { fill: palette.link, fillOpacity: 0.45 };
 
   // Back to front: the panels cover whatever of the interior lies outside their openings.
   const layers = {
     feet: { fill: finish.front },
     chamber: { fill: getPaint('chamber') },
     walls: { fill: MATERIALS.shadow, fillOpacity: 0.45 },
-    board: { fill: MATERIALS.board, fillOpacity: 0.7 },
-    memory: { stroke: palette.teal, strokeWidth: 9 },
+    board: { fill: MATERIALS.board, fillOpacity: 0.6 },
+    slots: { stroke: MATERIALS.partTop, strokeWidth: 7, strokeOpacity: 0.6 },
+    memory: { stroke: palette.teal, strokeWidth: 10, strokeLinecap: 'round' },
     partTops: { fill: MATERIALS.partTop },
     partSides: { fill: MATERIALS.partSide },
     partFronts: { fill: MATERIALS.partFront },
-    fins: { stroke: MATERIALS.board, strokeWidth: 4, strokeOpacity: 0.6 },
-    gpuLight: { stroke: palette.link, strokeWidth: lightWidth * 1.4 },
-    fanRings: { fill: MATERIALS.shadow, stroke: getPaint('light'), strokeWidth: lightWidth },
-    fanBlades: { fill: getPaint('light'), fillOpacity: 0.45 },
-    mesh: { stroke: finish.front, strokeWidth: meshPitchMm * 0.3 },
+    fins: { stroke: palette.link, strokeWidth: 3.5, strokeOpacity: 0.55 },
+    halos: { stroke: palette.selection, strokeWidth: lightWidth * 3.4, strokeOpacity: 0.3 },
+    gpuLight: { stroke: MATERIALS.gpuLight, strokeWidth: lightWidth * 1.1 },
+    fanRings: fanRingPaint,
+    fanBlades: fanBladePaint,
+    mesh: { stroke: finish.mesh, strokeWidth: meshPitchMm * 0.26, strokeOpacity: 0.75 },
+    frontFanRings: fanRingPaint,
+    frontFanBlades: fanBladePaint,
     slats: { fill: getPaint('wood') },
     reflections: { fill: MATERIALS.glass, fillOpacity: 0.06 },
-    side: { fill: finish.side, fillRule: 'evenodd' },
+    side: { fill: getPaint('side'), fillRule: 'evenodd' },
     front: { fill: finish.front, fillRule: 'evenodd' },
     top: { fill: finish.top },
-    topVent: { stroke: finish.vent, strokeWidth: meshPitchMm * 0.6 },
+    vents: { stroke: finish.vent, strokeWidth: meshPitchMm * 0.6, strokeOpacity: 0.7 },
     powerButton: { fill: palette.link },
     edges: { stroke: finish.edge, strokeWidth: mmPerPoint * 0.6, strokeOpacity: 0.7 },
   };
@@ -76,6 +103,10 @@ export default function CaseDrawing({ specs, size, hasGpu, isToScale }) {
           <Stop offset={0.15} stopColor={palette.teal} />
           <Stop offset={0.55} stopColor={palette.link} />
           <Stop offset={0.95} stopColor={palette.orange} />
+        </LinearGradient>
+        <LinearGradient id={`${id}side`} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset={0} stopColor={finish.sideLit} />
+          <Stop offset={1} stopColor={finish.sideUnlit} />
         </LinearGradient>
         <LinearGradient id={`${id}wood`} x1="0" y1="0" x2="0" y2="1">
           <Stop offset={0} stopColor={MATERIALS.woodLit} />

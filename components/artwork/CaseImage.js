@@ -36,5 +36,5 @@ function CaseImage({ specs, size, hasGpu = true, isDimmed = false, isToScale = f
 export default memo(CaseImage);
 
 const styles = StyleSheet.create({
-  dimmed: { opacity: 0.45 },
+  dimmed: { opacity: 0.5 },
 });

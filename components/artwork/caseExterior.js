@@ -16,17 +16,22 @@ export const FOOT_HEIGHT_MM = 16;
 
 const FRAME_MM = 16;
 const GLASS_CORNER_MM = 3;
-const SLAT_PITCH_MM = 24;
-const SLAT_WIDTH_RATIO = 0.6;
+const SLAT_PITCH_MM = 28;
+const SLAT_WIDTH_RATIO = 0.62;
 const MIN_SHROUD_CASE_HEIGHT_MM = 390;
+const MAX_VENTED_SHROUD_CASE_HEIGHT_MM = 460;
+
+function hasShroud(specs) {
+  return (
+    isTowerCase(specs) &&
+    specs.frontStyle !== 'glass' &&
+    specs.heightMm >= MIN_SHROUD_CASE_HEIGHT_MM
+  );
+}
 
 /** Returns the height of the main chamber's base: the top of the PSU shroud, if there is one. */
 export function getFloorHeight(specs) {
-  const hasShroud =
-    isTowerCase(specs) &&
-    specs.frontStyle !== 'glass' &&
-    specs.heightMm >= MIN_SHROUD_CASE_HEIGHT_MM;
-  return hasShroud ? specs.heightMm * 0.2 : specs.heightMm * 0.09;
+  return specs.heightMm * (hasShroud(specs) ? 0.2 : 0.09);
 }
 
 function getOpenings(specs) {
@@ -68,6 +73,14 @@ function traceReflection(plane, { u, v, width, height }) {
   return traceBand(0.14, 0.4) + traceBand(0.45, 0.5);
 }
 
+// Full-size towers have a plain shroud; smaller ones draw air through theirs.
+function traceShroudVent(specs, pitchMm) {
+  if (!hasShroud(specs) || specs.heightMm > MAX_VENTED_SHROUD_CASE_HEIGHT_MM) return '';
+  const height = getFloorHeight(specs) - FRAME_MM * 2;
+  const vent = { u: FRAME_MM, v: FRAME_MM, width: specs.depthMm - FRAME_MM * 2.6, height };
+  return traceColumns(createSidePlane(0), vent, pitchMm);
+}
+
 function traceFeet({ widthMm, depthMm }) {
   const positions = [
     [depthMm * 0.06, 8],
@@ -102,7 +115,7 @@ export function traceExterior(specs, meshPitchMm) {
   const traceOpening = ({ plane, opening, style }) =>
     style === 'solid' ? '' : traceRectangle(plane, opening);
   const traceMesh = (plane, opening) =>
-    traceRows(plane, opening, meshPitchMm) + traceColumns(plane, opening, meshPitchMm * 1.3);
+    traceRows(plane, opening, meshPitchMm) + traceColumns(plane, opening, meshPitchMm * 1.2);
 
   const topPlane = createTopPlane(heightMm);
   const topVent = {
@@ -119,8 +132,11 @@ export function traceExterior(specs, meshPitchMm) {
     side: body.side + traceOpening(side),
     front: body.front + traceOpening(front),
     top: body.top,
-    topVent: traceColumns(topPlane, topVent, meshPitchMm * 1.6),
+    vents:
+      traceColumns(topPlane, topVent, meshPitchMm * 1.8) +
+      traceShroudVent(specs, meshPitchMm * 1.8),
     powerButton: traceCircle(powerButton),
+
     mesh: tracePanels('mesh', traceMesh),
     slats: tracePanels('wood', traceSlats),
     reflections: tracePanels('glass', traceReflection),

@@ -7,13 +7,13 @@ import { projectPoint } from './projection';
 // The case that fills the square when cases share one scale: a large ATX tower.
 const REFERENCE_CASE = { heightMm: 509, widthMm: 240, depthMm: 503 };
 
-const FLOOR_WIDTH_RATIO = 1.2;
+const FLOOR_WIDTH_RATIO = 1.24;
 const FLOOR_ASPECT_RATIO = 0.24;
 const TOP_MARGIN_MM = 8;
 
-// Finer lines than these alias into moiré patterns or disappear at small sizes.
-const MIN_MESH_PITCH_POINTS = 2.2;
-const MIN_MESH_PITCH_MM = 10;
+// A finer mesh aliases into moiré patterns.
+const MIN_MESH_PITCH_POINTS = 1.7;
+const MIN_MESH_PITCH_MM = 7;
 
 function measureCase({ heightMm, widthMm, depthMm }) {
   const centre = projectPoint(depthMm / 2, -FOOT_HEIGHT_MM, widthMm / 2);

@@ -31,7 +31,7 @@ function createFans(count, createFan) {
 }
 
 function layOutCaseFans(specs, floorMm) {
-  const { heightMm, widthMm, depthMm, frontStyle, fanCount } = specs;
+  const { heightMm, widthMm, depthMm, fanCount } = specs;
   const layout = FAN_LAYOUTS[Math.min(fanCount, FAN_LAYOUTS.length - 1)];
   const rearFans = createFans(layout.rearCount, () => ({
     plane: createFrontPlane(14),
@@ -45,19 +45,20 @@ function layOutCaseFans(specs, floorMm) {
     v: widthMm * 0.36,
     radius: Math.min(depthMm * 0.15, widthMm * 0.3),
   }));
-  const isOnSide = frontStyle === 'glass' || widthMm < MIN_FRONT_FAN_CASE_WIDTH_MM;
+  const isOnSide = widthMm < MIN_FRONT_FAN_CASE_WIDTH_MM;
   const intakeFans = createFans(layout.intakeCount, (position) => ({
-    plane: isOnSide ? createSidePlane(widthMm * 0.62) : createFrontPlane(depthMm - 4),
-    u: isOnSide ? depthMm * 0.82 : widthMm / 2,
-    v: heightMm * (0.07 + 0.84 * position),
+    plane: isOnSide ? createSidePlane(widthMm * 0.3) : createFrontPlane(depthMm),
+    u: isOnSide ? depthMm * 0.73 : widthMm / 2,
+    v: heightMm * (0.05 + 0.88 * position),
     radius: Math.min(
-      isOnSide ? depthMm * 0.14 : widthMm * 0.35,
+      isOnSide ? depthMm * 0.13 : widthMm * 0.35,
       heightMm / layout.intakeCount / 2.7,
     ),
   }));
-  return isOnSide
-    ? { innerFans: [...rearFans, ...floorFans, ...intakeFans], frontFans: [] }
-    : { innerFans: [...rearFans, ...floorFans], frontFans: intakeFans };
+  return {
+    innerFans: [...rearFans, ...floorFans, ...(isOnSide ? intakeFans : [])],
+    frontFans: isOnSide ? [] : intakeFans,
+  };
 }
 
 function traceMemory(plane, u, [bottom, top]) {
@@ -100,12 +101,14 @@ function layOutCompact({ heightMm, widthMm, depthMm }, hasGpu) {
   const boardZ = widthMm * 0.4;
   const plane = createSidePlane(boardZ / 2);
   const z = [boardZ / 2, boardZ];
-  const radius = Math.min(heightMm * 0.16, depthMm * 0.17, 48);
-  const [coolerU, coolerV, gpuV] = [depthMm * 0.26, heightMm * 0.7, heightMm * 0.29];
+  const radius = Math.min(heightMm * 0.16, depthMm * 0.15, 44);
+  const [coolerU, coolerV, gpuV] = [depthMm * 0.22, heightMm * 0.7, heightMm * 0.29];
   const padRange = (centre) => [centre - radius - 6, centre + radius + 6];
   const cooler = { x: padRange(coolerU), y: padRange(coolerV), z };
-  const gpu = { x: [depthMm * 0.05, depthMm * 0.05 + radius * 4.6], y: padRange(gpuV), z };
-  const gpuFans = createFans(hasGpu ? 2 : 0, (position) => ({
+  const gpuFanCount = depthMm > radius * 9 ? 3 : 2;
+  const gpuRear = depthMm * 0.05;
+  const gpu = { x: [gpuRear, gpuRear + gpuFanCount * radius * 2.2], y: padRange(gpuV), z };
+  const gpuFans = createFans(hasGpu ? gpuFanCount : 0, (position) => ({
     plane,
     u: gpu.x[0] + (gpu.x[1] - gpu.x[0]) * position,
     v: gpuV,
@@ -116,7 +119,7 @@ function layOutCompact({ heightMm, widthMm, depthMm }, hasGpu) {
     boxes: hasGpu ? [gpu, cooler] : [cooler],
     fans: [{ plane, u: coolerU, v: coolerV, radius: radius * 0.92 }, ...gpuFans],
     fins: '',
-    memory: traceMemory(plane, cooler.x[1] + 34, cooler.y),
+    memory: traceMemory(plane, cooler.x[1] + 30, cooler.y),
     gpuLight: hasGpu ? traceLine(plane, [gpu.x[0], gpu.y[1]], [gpu.x[1], gpu.y[1]]) : '',
   };
 }
@@ -137,18 +140,30 @@ export function traceInterior(specs, { floorMm, hasGpu }) {
     ? layOutTower(specs, floorMm, hasGpu)
     : layOutCompact(specs, hasGpu);
   const { innerFans, frontFans } = layOutCaseFans(specs, floorMm);
-  const fans = [...innerFans, ...frontFans, ...parts.fans];
+  const fans = [...innerFans, ...parts.fans];
+  // Front fans outshine mesh and glass, but are only a dim light behind wooden slats.
+  const isFrontOpen = specs.frontStyle === 'mesh' || specs.frontStyle === 'glass';
+  const exposedFans = isFrontOpen ? frontFans : [];
   const boxes = parts.boxes.map(traceBox);
   const joinFaces = (face) => boxes.map((box) => box[face]).join('');
   const chamberHeight = heightMm - floorMm;
-  const rearWall = { u: 0, v: floorMm, width: widthMm, height: chamberHeight };
-  const board = { u: 8, v: floorMm + chamberHeight * 0.08, width: depthMm * 0.58 };
+  const endWall = { u: 0, v: floorMm, width: widthMm, height: chamberHeight };
+  const boardPlane = createSidePlane(parts.boardZ);
+  const board = {
+    u: 8,
+    v: floorMm + chamberHeight * 0.08,
+    width: depthMm * 0.52,
+    height: chamberHeight * 0.8,
+  };
+  const slots = { u: 30, v: board.v, width: depthMm * 0.3, height: chamberHeight * 0.3 };
 
   return {
     walls:
-      traceRectangle(createFrontPlane(0), { ...rearWall, width: parts.boardZ }) +
+      (isFrontOpen ? '' : traceRectangle(createFrontPlane(depthMm), endWall)) +
+      traceRectangle(createFrontPlane(0), { ...endWall, width: parts.boardZ }) +
       traceRectangle(createTopPlane(floorMm), { u: 0, v: 0, width: depthMm, height: widthMm }),
-    board: traceRectangle(createSidePlane(parts.boardZ), { ...board, height: chamberHeight * 0.8 }),
+    board: traceRectangle(boardPlane, board),
+    slots: traceRows(boardPlane, slots, 32),
     partSides: joinFaces('side'),
     partTops: joinFaces('top'),
     partFronts: joinFaces('front'),
@@ -157,5 +172,8 @@ export function traceInterior(specs, { floorMm, hasGpu }) {
     gpuLight: parts.gpuLight,
     fanRings: fans.map(traceCircle).join(''),
     fanBlades: fans.map(traceFanBlades).join(''),
+    frontFanRings: exposedFans.map(traceCircle).join(''),
+    frontFanBlades: exposedFans.map(traceFanBlades).join(''),
+    halos: [...fans, ...frontFans].map(traceCircle).join('') + parts.gpuLight,
   };
 }
