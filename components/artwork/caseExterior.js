@@ -143,6 +143,7 @@ export function traceExterior(specs, meshPitchMm) {
     edges:
       body.top +
       traceLine(side.plane, [depthMm, 0], [depthMm, heightMm]) +
-      tracePanels('glass', traceRectangle),
+      tracePanels('glass', traceRectangle) +
+      tracePanels('solid', traceRectangle),
   };
 }
