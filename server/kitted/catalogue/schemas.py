@@ -1,9 +1,9 @@
 """The published catalogue, as `GET /catalogue` returns it. `None` means unknown."""
 
-from datetime import date, datetime
-from typing import Annotated, Literal
+from datetime import UTC, date, datetime
+from typing import Annotated, Literal, get_args
 
-from pydantic import Field
+from pydantic import Field, field_serializer
 
 from kitted.wire import WireModel
 
@@ -14,6 +14,10 @@ CandidateCategory = Literal["cpu", "gpu", "motherboard", "ram", "psu", "cooler",
 BoardFormFactor = Literal["atx", "matx", "itx"]
 PsuFormFactor = Literal["atx", "sfx", "sfx-l"]
 EstimationMethod = Literal["measured", "scaled", "cpu_limited", "lower_bound"]
+
+TIERS: tuple[Tier, ...] = get_args(Tier)
+RESOLUTIONS: tuple[Resolution, ...] = get_args(Resolution)
+CANDIDATE_CATEGORIES: tuple[CandidateCategory, ...] = get_args(CandidateCategory)
 
 
 class CpuSpecs(WireModel):
@@ -193,3 +197,8 @@ class Catalogue(WireModel):
     games: list[Game]
     benchmarks: list[Benchmark]
     benchmark_conditions: list[BenchmarkConditions]
+
+    @field_serializer("published_at", when_used="json")
+    def format_published_at(self, value: datetime) -> str:
+        """Match JavaScript's `toISOString()`, as every timestamp of the API does."""
+        return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
