@@ -67,6 +67,10 @@ def load_file(path: Path) -> ImportFile:
     return ImportFile(path.name, path.read_bytes())
 
 
+def load_directory(directory: Path) -> list[ImportFile]:
+    return [load_file(path) for path in list_table_paths(directory)]
+
+
 def load_files(paths: Sequence[Path], max_bytes: int) -> list[ImportFile]:
     """Load each file, and the CSV files and workbooks of each directory."""
     file_paths = [

@@ -7,7 +7,7 @@ After a change to the tables or to publication, regenerate tests/fixtures/catalo
 from datetime import UTC, datetime
 from pathlib import Path
 
-from kitted.catalogue.files import list_table_paths, load_file
+from kitted.catalogue.files import load_directory
 from kitted.catalogue.merging import merge_import
 from kitted.catalogue.publication import build_publication
 
@@ -17,12 +17,8 @@ CATALOGUE_PATH = FIXTURES_DIRECTORY / "catalogue.json"
 PUBLISHED_AT = datetime(2026, 10, 28, 9, tzinfo=UTC)
 
 
-def load_table_files(directory=TABLES_DIRECTORY):
-    return [load_file(path) for path in list_table_paths(directory)]
-
-
 def build_frozen_publication():
-    tables, _ = merge_import(load_table_files(), stored_tables={})
+    tables, _ = merge_import(load_directory(TABLES_DIRECTORY), stored_tables={})
     return build_publication(tables, affiliate_query="", published_at=PUBLISHED_AT)
 
 

@@ -1,0 +1,60 @@
+"""The responses of the curator's commands and routes."""
+
+from datetime import date, datetime
+
+from pydantic import Field
+
+from kitted.catalogue.problems import Problem
+from kitted.catalogue.schemas import Tier
+from kitted.errors import ErrorBody
+from kitted.wire import WireModel
+
+
+class PriceChange(WireModel):
+    part_id: str
+    old_price_pence: int
+    new_price_pence: int
+    needs_confirmation: bool
+
+
+class TierCoverage(WireModel):
+    """Counts over the tier's GPU and CPU pairs. Integrated graphics is not included."""
+
+    tier: Tier
+    covered_game_count: int = Field(description="Games with a figure for every pair and resolution")
+    figure_count: int
+    measured_figure_count: int
+
+
+class ImportReport(WireModel):
+    version: str
+    previous_version: str | None
+    is_changed: bool
+    is_published: bool = False
+    changed_tables: list[str]
+    added_part_ids: list[str]
+    removed_part_ids: list[str]
+    price_changes: list[PriceChange]
+    oldest_price_part_id: str
+    oldest_price_checked_on: date
+    game_count: int
+    coverage: list[TierCoverage]
+    warnings: list[str]
+
+    @property
+    def needs_confirmation(self) -> bool:
+        return any(change.needs_confirmation for change in self.price_changes)
+
+
+class VersionSummary(WireModel):
+    version: str
+    published_at: datetime
+    is_current: bool
+
+
+class InvalidImportBody(ErrorBody):
+    problems: list[Problem]
+
+
+class UnconfirmedImportBody(ErrorBody):
+    report: ImportReport
