@@ -1,11 +1,11 @@
 """The responses of the curator's commands and routes."""
 
-from datetime import date, datetime
+from datetime import date
 
 from pydantic import Field
 
 from kitted.catalogue.problems import Problem
-from kitted.catalogue.schemas import Tier
+from kitted.catalogue.schemas import PublicationTime, Tier
 from kitted.errors import ErrorBody
 from kitted.wire import WireModel
 
@@ -48,7 +48,7 @@ class ImportReport(WireModel):
 
 class VersionSummary(WireModel):
     version: str
-    published_at: datetime
+    published_at: PublicationTime
     is_current: bool
 
 

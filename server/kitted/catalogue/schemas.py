@@ -1,10 +1,11 @@
 """The published catalogue, as `GET /catalogue` returns it. `None` means unknown."""
 
-from datetime import UTC, date, datetime
+from datetime import date, datetime
 from typing import Annotated, Literal, get_args
 
-from pydantic import Field, field_serializer
+from pydantic import Field, PlainSerializer
 
+from kitted.timestamps import format_timestamp
 from kitted.wire import WireModel
 
 Tier = Literal["scout", "raider", "vanguard", "overlord", "ascended"]
@@ -14,6 +15,7 @@ CandidateCategory = Literal["cpu", "gpu", "motherboard", "ram", "psu", "cooler",
 BoardFormFactor = Literal["atx", "matx", "itx"]
 PsuFormFactor = Literal["atx", "sfx", "sfx-l"]
 EstimationMethod = Literal["measured", "scaled", "cpu_limited", "lower_bound"]
+PublicationTime = Annotated[datetime, PlainSerializer(format_timestamp, when_used="json")]
 
 TIERS: tuple[Tier, ...] = get_args(Tier)
 RESOLUTIONS: tuple[Resolution, ...] = get_args(Resolution)
@@ -191,14 +193,9 @@ class Benchmark(WireModel):
 
 class Catalogue(WireModel):
     version: str
-    published_at: datetime
+    published_at: PublicationTime
     parts: list[Part]
     tier_rules: list[TierRule]
     games: list[Game]
     benchmarks: list[Benchmark]
     benchmark_conditions: list[BenchmarkConditions]
-
-    @field_serializer("published_at", when_used="json")
-    def format_published_at(self, value: datetime) -> str:
-        """Match JavaScript's `toISOString()`, as every timestamp of the API does."""
-        return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")

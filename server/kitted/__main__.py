@@ -1,0 +1,3 @@
+from kitted.cli import app
+
+app(prog_name="python -m kitted")

@@ -1,0 +1,181 @@
+"""The curator's commands: `python -m kitted catalogue --help`."""
+
+import asyncio
+from collections.abc import Awaitable, Callable, Iterable, Iterator
+from contextlib import contextmanager
+from datetime import UTC, datetime
+from pathlib import Path
+from typing import Annotated, NoReturn, TypeVar
+
+import typer
+from psycopg.errors import UndefinedTable
+from sqlalchemy.exc import ProgrammingError
+
+from kitted.catalogue import service
+from kitted.catalogue.accuracy import score_estimator
+from kitted.catalogue.curator_schemas import ImportReport
+from kitted.catalogue.export import write_csv_files
+from kitted.catalogue.files import load_files
+from kitted.catalogue.merging import merge_import
+from kitted.catalogue.problems import ImportTooLargeError, InvalidImportError
+from kitted.catalogue.publication import build_publication
+from kitted.catalogue.report import measure_coverage
+from kitted.catalogue.report_text import format_coverage, format_errors, format_report
+from kitted.database import (
+    DATABASE_OUTAGE_ERRORS,
+    SessionFactory,
+    create_database_engine,
+    create_session_factory,
+)
+from kitted.errors import ApiError
+from kitted.settings import SERVER_DIRECTORY, Settings, load_settings_or_exit
+
+ResultT = TypeVar("ResultT")
+
+STARTER_TABLES_DIRECTORY = SERVER_DIRECTORY / "catalogue"
+
+app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+catalogue_app = typer.Typer(no_args_is_help=True, help="Maintain the published catalogue.")
+app.add_typer(catalogue_app, name="catalogue")
+
+
+def print_lines(lines: Iterable[object]) -> None:
+    for line in lines:
+        typer.echo(line)
+
+
+def exit_with_error(*lines: object) -> NoReturn:
+    typer.echo("\n".join(map(str, lines)), err=True)
+    raise typer.Exit(1)
+
+
+@contextmanager
+def exit_on_expected_error() -> Iterator[None]:
+    """Print the cause and the fix in place of a traceback."""
+    try:
+        yield
+    except InvalidImportError as error:
+        exit_with_error(*error.problems, error)
+    except service.UnconfirmedImportError as error:
+        print_lines(format_report(error.report))
+        exit_with_error(f"{error} If it is correct, run the command again with --confirm.")
+    except (ImportTooLargeError, ApiError) as error:
+        exit_with_error(error)
+    except DATABASE_OUTAGE_ERRORS as error:
+        exit_with_error(
+            f"Cannot use the database: {getattr(error, 'orig', error)}",
+            "Start PostgreSQL, or correct DATABASE_URL in the environment or in server/.env.",
+        )
+    except ProgrammingError as error:
+        if not isinstance(error.orig, UndefinedTable):
+            raise
+        exit_with_error("The database has no catalogue tables. Run `alembic upgrade head`.")
+    except OSError as error:
+        exit_with_error(f"{error.filename}: {error.strerror}. Check the path and its permissions.")
+
+
+def run_with_database(
+    settings: Settings, operation: Callable[[SessionFactory], Awaitable[ResultT]]
+) -> ResultT:
+    async def run_operation() -> ResultT:
+        engine = create_database_engine(settings.database_url)
+        try:
+            return await operation(create_session_factory(engine))
+        finally:
+            await engine.dispose()
+
+    # psycopg does not support the default event loop of Windows.
+    with asyncio.Runner(loop_factory=asyncio.SelectorEventLoop) as runner:
+        return runner.run(run_operation())
+
+
+def describe_outcome(report: ImportReport) -> str:
+    if report.is_published:
+        return f"Published version {report.version}."
+    if report.is_changed:
+        return f"Dry run: nothing was published. The new version would be {report.version}."
+    return f"Nothing changed. The current version is still {report.version}."
+
+
+@catalogue_app.command("publish")
+@exit_on_expected_error()
+def publish_catalogue(
+    paths: Annotated[list[Path], typer.Argument(help="Directories, CSV files or workbooks.")],
+    is_dry_run: Annotated[bool, typer.Option("--dry-run", help="Only print the report.")] = False,
+    is_confirmed: Annotated[
+        bool, typer.Option("--confirm", help="Allow a price to move by more than 50%.")
+    ] = False,
+    output_path: Annotated[
+        Path | None,
+        typer.Option("--output", help="With --dry-run, write the resulting catalogue as JSON."),
+    ] = None,
+) -> None:
+    """Validate any subset of the tables and publish the result as a new version."""
+    if output_path and not is_dry_run:
+        exit_with_error("--output needs --dry-run.")
+    settings = load_settings_or_exit(Settings)
+    files = load_files(paths, settings.max_import_bytes)
+    if is_dry_run:
+        publication, report = run_with_database(
+            settings,
+            lambda sessions: service.preview_import(sessions, files, settings.affiliate_query),
+        )
+        if output_path:
+            output_path.write_text(publication.catalogue.model_dump_json(), encoding="utf-8")
+    else:
+        report = run_with_database(
+            settings,
+            lambda sessions: service.publish_import(
+                sessions, files, settings.affiliate_query, is_confirmed=is_confirmed
+            ),
+        )
+    print_lines([*format_report(report), describe_outcome(report)])
+
+
+@catalogue_app.command("export")
+@exit_on_expected_error()
+def export_catalogue(directory: Path) -> None:
+    """Write the current tables to DIRECTORY as CSV files, replacing files of the same names."""
+    source_tables = run_with_database(load_settings_or_exit(Settings), service.load_source_tables)
+    write_csv_files(source_tables, directory)
+    typer.echo(f"Exported {len(source_tables)} tables to {directory}.")
+
+
+@catalogue_app.command("list-versions")
+@exit_on_expected_error()
+def list_versions() -> None:
+    """List every version, newest first."""
+    summaries = run_with_database(load_settings_or_exit(Settings), service.list_versions)
+    for summary in summaries:
+        note = "  current" if summary.is_current else ""
+        typer.echo(f"{summary.version}  {summary.published_at:%Y-%m-%d %H:%M %Z}{note}")
+    if not summaries:
+        typer.echo("No version is published.")
+
+
+@catalogue_app.command("restore")
+@exit_on_expected_error()
+def restore_version(version: str) -> None:
+    """Make an earlier version current again."""
+    is_restored = run_with_database(
+        load_settings_or_exit(Settings), lambda sessions: service.restore_version(sessions, version)
+    )
+    typer.echo(f"Restored version {version}." if is_restored else f"{version} is already current.")
+
+
+@catalogue_app.command("accuracy")
+@exit_on_expected_error()
+def report_accuracy(
+    path: Annotated[
+        Path, typer.Argument(help="A directory or workbook with every table.", show_default=False)
+    ] = STARTER_TABLES_DIRECTORY,
+) -> None:
+    """Score the framerate estimator on the starter tables, or on PATH. Needs no database."""
+    files = load_files([path], load_settings_or_exit(Settings).max_import_bytes)
+    tables, _ = merge_import(files, stored_tables={})
+    catalogue = build_publication(tables, "", datetime.now(UTC)).catalogue
+    summaries = score_estimator(tables)
+    print_lines(format_coverage(measure_coverage(catalogue), len(catalogue.games)))
+    print_lines(format_errors(summaries))
+    if not all(summary.is_within_target for summary in summaries):
+        exit_with_error("A median error exceeds its target. Check the newest gpu_results rows.")
