@@ -1,0 +1,24 @@
+import { useQuery } from '@tanstack/react-query';
+import { useSelector } from 'react-redux';
+
+import { GUEST_OWNER_ID } from '../services/database/accountRepository';
+import { USER_DATA_KEY } from '../services/queryKeys';
+import { selectSession } from '../store/sessionSlice';
+import { useRuntime } from './useRuntime';
+
+/**
+ * Queries SQLite for the current account. The owner is part of the key and unobserved results are
+ * dropped, so one account's data is never returned under another.
+ *
+ * @param {unknown[]} key
+ * @param {(connection: object, ownerId: string) => Promise<unknown>} readData
+ */
+export function useUserDataQuery(key, readData) {
+  const { database } = useRuntime();
+  const ownerId = useSelector((state) => selectSession(state)?.userId ?? GUEST_OWNER_ID);
+  return useQuery({
+    queryKey: [...USER_DATA_KEY, ownerId, ...key],
+    queryFn: () => database.read((connection) => readData(connection, ownerId)),
+    gcTime: 0,
+  });
+}
