@@ -1,5 +1,6 @@
 """The SQLAlchemy base class, the engine and the per-request session."""
 
+import logging
 from collections.abc import AsyncIterator
 from datetime import datetime
 from typing import Annotated, Any, ClassVar
@@ -14,6 +15,8 @@ from sqlalchemy.ext.asyncio import (
     create_async_engine,
 )
 from sqlalchemy.orm import DeclarativeBase
+
+logger = logging.getLogger(__name__)
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -46,6 +49,11 @@ class Base(DeclarativeBase):
         }
     )
     type_annotation_map: ClassVar = {datetime: DateTime(timezone=True), str: Text}
+
+
+def log_database_outage(error: Exception) -> None:
+    # The lines after the first hold the statement and may quote a row.
+    logger.warning("Database unavailable: %s", str(error).partition("\n")[0])
 
 
 def create_database_engine(database_url: str, pool_size: int = 5) -> AsyncEngine:

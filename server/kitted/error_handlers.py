@@ -1,6 +1,5 @@
 """Conversion of every exception to the shared error body."""
 
-import logging
 from collections.abc import Mapping
 from http import HTTPStatus
 from typing import Any
@@ -10,10 +9,8 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
-from kitted.database import DATABASE_OUTAGE_ERRORS
+from kitted.database import DATABASE_OUTAGE_ERRORS, log_database_outage
 from kitted.errors import ApiError
-
-logger = logging.getLogger(__name__)
 
 MAX_REPORTED_FIELD_COUNT = 5
 MAX_FIELD_MESSAGE_LENGTH = 300
@@ -49,7 +46,7 @@ async def handle_http_exception(_request: Request, error: HTTPException) -> JSON
 
 
 async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
-    logger.warning("Database unavailable: %s", str(error).partition("\n")[0])
+    log_database_outage(error)
     message = "Kitted is unavailable for a moment. Try again shortly."
     return create_error_response(ApiError(503, "database_unavailable", message))
 

@@ -5,6 +5,7 @@ from sqlalchemy import NullPool, create_engine
 
 import kitted.accounts.models
 import kitted.builds.models
+import kitted.catalogue.models
 import kitted.rate_limit  # noqa: F401
 from kitted.database import Base
 from kitted.settings import Settings

@@ -7,13 +7,10 @@ from dataclasses import dataclass
 from email.headerregistry import Address
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
-from pathlib import Path
 from typing import Protocol
 
-from pydantic import SecretStr
-
 from kitted.accounts.codes import CODE_LIFETIME_MINUTES
-from kitted.settings import SmtpSecurity
+from kitted.settings import ProductionSettings
 
 SMTP_TIMEOUT_SECONDS = 10
 
@@ -31,13 +28,7 @@ class Mailer(Protocol):
 class SmtpMailer:
     """Sends over TLS only, and verifies the server's certificate."""
 
-    host: str
-    port: int
-    security: SmtpSecurity
-    sender: str
-    username: str | None
-    password: SecretStr | None
-    ca_file: Path | None
+    settings: ProductionSettings
 
     async def send_sign_in_code(self, email: str, code: str) -> None:
         try:
@@ -47,10 +38,10 @@ class SmtpMailer:
             status = getattr(error, "smtp_code", "")
             raise MailError(f"{type(error).__name__} {status}".strip()) from None
         except OSError as error:
-            raise MailError(f"{self.host}:{self.port}: {error}") from None
+            raise MailError(f"{self.settings.smtp_host}: {error}") from None
 
     def _create_message(self, email: str, code: str) -> EmailMessage:
-        sender = Address("Kitted", addr_spec=self.sender)
+        sender = Address("Kitted", addr_spec=self.settings.mail_from)
         username, _, domain = email.rpartition("@")
         message = EmailMessage()
         message["From"] = sender
@@ -66,15 +57,17 @@ class SmtpMailer:
         return message
 
     def _send_message(self, message: EmailMessage, recipient: str) -> None:
-        context = ssl.create_default_context(cafile=self.ca_file)
+        settings = self.settings
+        context = ssl.create_default_context(cafile=settings.smtp_ca_file)
+        address = (settings.smtp_host, settings.smtp_port)
         connection = (
-            smtplib.SMTP_SSL(self.host, self.port, timeout=SMTP_TIMEOUT_SECONDS, context=context)
-            if self.security == "tls"
-            else smtplib.SMTP(self.host, self.port, timeout=SMTP_TIMEOUT_SECONDS)
+            smtplib.SMTP_SSL(*address, timeout=SMTP_TIMEOUT_SECONDS, context=context)
+            if settings.smtp_security == "tls"
+            else smtplib.SMTP(*address, timeout=SMTP_TIMEOUT_SECONDS)
         )
         with connection:
-            if self.security == "starttls":
+            if settings.smtp_security == "starttls":
                 connection.starttls(context=context)
-            if self.username and self.password:
-                connection.login(self.username, self.password.get_secret_value())
+            if settings.smtp_username and settings.smtp_password:
+                connection.login(settings.smtp_username, settings.smtp_password.get_secret_value())
             connection.send_message(message, to_addrs=[recipient])

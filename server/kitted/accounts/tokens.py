@@ -1,0 +1,43 @@
+"""Access tokens. Each names a session row, so deleting the row revokes the token."""
+
+from dataclasses import dataclass
+from datetime import UTC, datetime
+from uuid import UUID
+
+import jwt
+from pydantic import SecretStr
+
+from kitted.errors import ApiError
+
+ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True)
+class TokenClaims:
+    user_id: UUID
+    session_id: UUID
+    expires_at: datetime
+
+
+class InvalidSessionError(ApiError):
+    def __init__(
+        self, code: str = "invalid_session", message: str = "Sign in again to continue."
+    ) -> None:
+        super().__init__(401, code, message, {"WWW-Authenticate": "Bearer"})
+
+
+def encode_token(claims: TokenClaims, secret: SecretStr) -> str:
+    payload = {"sub": str(claims.user_id), "sid": str(claims.session_id), "exp": claims.expires_at}
+    return jwt.encode(payload, secret.get_secret_value(), ALGORITHM)
+
+
+def decode_token(token: str, secret: SecretStr) -> TokenClaims:
+    """Verify the signature and the expiry. The caller checks that the session still exists."""
+    try:
+        payload = jwt.decode(
+            token, secret.get_secret_value(), [ALGORITHM], {"require": ["sub", "sid", "exp"]}
+        )
+    except jwt.InvalidTokenError:
+        raise InvalidSessionError from None
+    expires_at = datetime.fromtimestamp(payload["exp"], UTC)
+    return TokenClaims(UUID(payload["sub"]), UUID(payload["sid"]), expires_at)
