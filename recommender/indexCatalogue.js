@@ -1,5 +1,6 @@
 /** @import { Benchmark, BenchmarkConditions, Candidates, Catalogue } from './types.js' */
 /** @import { Game, Part, Resolution, Tier, TierRule } from './types.js' */
+import { memoizeBy } from './collections.js';
 import { PART_CATEGORIES } from './constants.js';
 import { compareByPrice } from './prices.js';
 
@@ -15,7 +16,7 @@ const CANDIDATE_CATEGORIES = PART_CATEGORIES.filter((category) => category !== '
  * @property {Part[]} curatedCases In catalogue order.
  * @property {Record<Tier, TierRule>} tierRules
  * @property {Record<Tier, Candidates>} candidatesByTier
- * @property {Map<string, Map<string, Benchmark>>} benchmarks By `getBenchmarkKey`, then game id.
+ * @property {(gameId: string) => Map<string, Benchmark>} getGameBenchmarks By `getBenchmarkKey`.
  * @property {Map<string, BenchmarkConditions>} conditionsById
  */
 
@@ -32,15 +33,19 @@ function indexById(records) {
   return new Map(records.map((record) => [record.id, record]));
 }
 
+/** Only groups the rows by game; a game's rows get their keys when a build first includes it. */
 function indexBenchmarks(benchmarks) {
-  const index = new Map();
-  for (const benchmark of benchmarks) {
-    const key = getBenchmarkKey(benchmark.gpuId, benchmark.cpuId, benchmark.resolution);
-    const byGameId = index.get(key);
-    if (byGameId) byGameId.set(benchmark.gameId, benchmark);
-    else index.set(key, new Map([[benchmark.gameId, benchmark]]));
+  const rowsByGameId = new Map();
+  for (const row of benchmarks) {
+    const rows = rowsByGameId.get(row.gameId);
+    if (rows) rows.push(row);
+    else rowsByGameId.set(row.gameId, [row]);
   }
-  return index;
+  const createEntry = (row) => [getBenchmarkKey(row.gpuId, row.cpuId, row.resolution), row];
+  return memoizeBy(
+    (gameId) => gameId,
+    (gameId) => new Map(rowsByGameId.get(gameId)?.map(createEntry)),
+  );
 }
 
 function sortCandidates(tierRule, partsById) {
@@ -74,7 +79,7 @@ export function indexCatalogue(catalogue) {
     candidatesByTier: Object.fromEntries(
       catalogue.tierRules.map((rule) => [rule.tier, sortCandidates(rule, partsById)]),
     ),
-    benchmarks: indexBenchmarks(catalogue.benchmarks),
+    getGameBenchmarks: indexBenchmarks(catalogue.benchmarks),
     conditionsById: indexById(catalogue.benchmarkConditions),
   };
 }

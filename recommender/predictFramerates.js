@@ -15,9 +15,8 @@ const STREAMING_FPS_PERCENT = 90;
  */
 export function predictFramerates(catalogueIndex, input, { cpu, gpu }) {
   const key = getBenchmarkKey(gpu?.id, cpu.id, input.resolution);
-  const benchmarksByGameId = catalogueIndex.benchmarks.get(key);
   return input.gameIds.map((gameId) => {
-    const benchmark = benchmarksByGameId?.get(gameId);
+    const benchmark = catalogueIndex.getGameBenchmarks(gameId).get(key);
     if (!benchmark) {
       return { gameId, fps: null, estimationMethod: null, conditions: null, frameCapFps: null };
     }

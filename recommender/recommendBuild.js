@@ -2,7 +2,6 @@
 /** @import { CompatibilityChecks } from './checkCompatibility.js' */
 /** @import { CatalogueIndex } from './indexCatalogue.js' */
 import { checkCompatibility } from './checkCompatibility.js';
-import { findMinBy } from './collections.js';
 import { PART_CATEGORIES } from './constants.js';
 import { getCandidates } from './getCandidates.js';
 import { getFailureReasons } from './getFailureReasons.js';
@@ -32,13 +31,22 @@ import { selectInternalParts, selectParts } from './selectParts.js';
  */
 
 function selectInCheapestCase(candidates, curatedCases) {
-  const builds = [...curatedCases]
-    .sort(compareByPrice)
-    .map((casePart) => selectParts(candidates, casePart))
-    .filter(Boolean)
-    .map((parts) => ({ parts, totalPence: getTotalPence(parts) }));
-  const cheapest = findMinBy(builds, (build) => build.totalPence);
-  return cheapest ? { parts: cheapest.parts } : { failureReasons: [{ code: 'no_case_fits' }] };
+  const failure = { failureReasons: [{ code: 'no_case_fits' }] };
+  if (!selectInternalParts(candidates)) return failure;
+
+  const minInternalPence = Object.values(candidates).reduce(
+    (total, [cheapestPart]) => total + (cheapestPart?.pricePence ?? 0),
+    0,
+  );
+  let best = { parts: null, totalPence: Infinity };
+  for (const casePart of [...curatedCases].sort(compareByPrice)) {
+    // This case and the dearer ones cannot win, even with the cheapest part of each category.
+    if (casePart.pricePence + minInternalPence >= best.totalPence) break;
+    const parts = selectParts(candidates, casePart);
+    const totalPence = parts ? getTotalPence(parts) : Infinity;
+    if (totalPence < best.totalPence) best = { parts, totalPence };
+  }
+  return best.parts ? { parts: best.parts } : failure;
 }
 
 function selectInCase(candidates, casePart) {

@@ -86,6 +86,7 @@ export function selectParts(candidates, casePart) {
   const fitting = { ...candidates };
   for (const [category, rules] of Object.entries(CASE_RULES)) {
     fitting[category] = filterByRules(candidates[category], category, rules, { case: casePart });
+    if (fitting[category].length === 0) return null;
   }
   const internalParts = selectInternalParts(fitting);
   return internalParts && { ...internalParts, case: casePart };
