@@ -23,6 +23,7 @@ SPREADSHEET_ERROR = re.compile(r"#(N/A|(DIV/0|ERROR|NULL|NUM|REF|SPILL|VALUE)!|N
 POUND_MARK = re.compile(r"^(£|GBP) ?| ?(£|GBP)$", re.IGNORECASE)
 
 AMBIGUOUS_NUMBER = re.compile(r"[1-9]\d{0,2}\.\d{3}")
+SCIENTIFIC_NUMBER = re.compile(r"[0-9]([.,][0-9]{1,15})?[eE][+-]?0?[0-9]")
 # The first match wins, so "1,299" has a thousands separator and "12,99" a decimal comma.
 NUMBER_FORMATS = (
     re.compile(r"(?P<whole>[1-9]\d{0,2}([, ]\d{3})+|\d+)(\.(?P<fraction>\d+))?", re.ASCII),
@@ -75,6 +76,8 @@ def parse_number(text: str) -> Decimal:
             "Ambiguous number: the point is either a thousands separator or a decimal point. "
             f"Write {text.replace('.', '')}, or use at most two decimal places"
         )
+    if SCIENTIFIC_NUMBER.fullmatch(text):
+        return Decimal(text.replace(",", "."))
     if len(text) <= MAX_NUMBER_LENGTH:
         for number_format in NUMBER_FORMATS:
             if match := number_format.fullmatch(text):
@@ -127,6 +130,8 @@ def parse_date(text: str) -> date:
             "The date is in US order (month first), so other dates in this file may be too. "
             "Use DD/MM/YYYY or YYYY-MM-DD"
         )
+    if re.fullmatch("[0-9]{5}", text):
+        raise ValueError("This is a spreadsheet's date serial number. Format the column as a date")
     raise ValueError("Expected a date as DD/MM/YYYY or YYYY-MM-DD")
 
 

@@ -4,6 +4,8 @@ import asyncio
 from typing import Annotated, Any
 
 from fastapi import APIRouter, Depends, File, Query, Request, Response, UploadFile
+from fastapi.openapi.docs import get_swagger_ui_html
+from fastapi.routing import APIRoute
 from pydantic import WithJsonSchema
 
 from kitted.catalogue import service
@@ -111,3 +113,11 @@ async def restore_catalogue_version(request: Request, version: str) -> None:
     """Make an earlier version current again."""
     await service.restore_version(request.app.state.session_factory, version)
     await request.app.state.catalogue_cache.reload()
+
+
+async def get_docs_page(request: Request) -> Response:
+    return get_swagger_ui_html(openapi_url=request.app.openapi_url, title="Kitted curator")
+
+
+# A browser cannot send the token when it navigates, and the page holds only the public schema.
+router.add_api_route("/docs", get_docs_page, include_in_schema=False, route_class_override=APIRoute)

@@ -42,8 +42,8 @@ def find_row_type(sheet_name: str) -> type[Row] | None:
 
 def match_header(row_type: type[Row], row_number: int, cells: Sequence[str]) -> Header:
     columns = COLUMNS_BY_NAME[row_type]
-    names = map(normalise_name, cells)
-    column_indexes = {columns[name]: index for index, name in enumerate(names) if name in columns}
+    names = [normalise_name(cell) for cell in cells]
+    column_indexes = {columns[name]: names.index(name) for name in names if name in columns}
     return Header(row_type, row_number, cells, column_indexes)
 
 

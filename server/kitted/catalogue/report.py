@@ -39,7 +39,11 @@ def build_report(
         oldest_price_checked_on=oldest_part.price_checked_on,
         game_count=len(catalogue.games),
         coverage=list(measure_coverage(catalogue)),
-        warnings=[*warnings, *find_suspect_parts(catalogue)],
+        warnings=[
+            *warnings,
+            *find_suspect_parts(catalogue),
+            *find_lost_framerates(catalogue, current),
+        ],
     )
 
 
@@ -79,3 +83,12 @@ def find_suspect_parts(catalogue: Catalogue) -> Iterator[str]:
             yield f"{part.id}: checked_on {part.price_checked_on} is in the future."
         if part.id in unmeasured_ids:
             yield f"{part.id} has no framerates: gpu_results lacks its gpu_model."
+
+
+def find_lost_framerates(catalogue: Catalogue, current: Publication | None) -> Iterator[str]:
+    """A results table replaces the published one, so a file of only new rows drops the rest."""
+    old_games = current.catalogue.games if current else []
+    measured_ids = {game.id for game in old_games if game.has_benchmarks}
+    for game in catalogue.games:
+        if game.id in measured_ids and not game.has_benchmarks:
+            yield f"{game.id} loses its framerates: the import has no results for it."
