@@ -7,6 +7,6 @@ class DevelopmentSettings(Settings):
     # Every interface, so that a phone on the same network can reach the API.
     host: str = "0.0.0.0"
     # Constant, so that sessions survive a restart. Production rejects it as weak.
-    jwt_secret: SecretStr = SecretStr("development-" * 3)
+    jwt_secret: SecretStr = SecretStr("kitted-" * 5)
     cors_origin_regex: str | None = r"https?://(localhost|127\.0\.0\.1)(:[0-9]+)?"
     catalogue_directory: DirectoryPath = SERVER_DIRECTORY / "catalogue"

@@ -1,5 +1,6 @@
-"""Settings, read from the environment or `server/.env`."""
+"""Settings, read from the environment, then from the file at ENV_FILE or `server/.env`."""
 
+import os
 import secrets
 import sys
 from pathlib import Path
@@ -53,7 +54,7 @@ class Settings(BaseSettings):
     """What every entry point reads. `ProductionSettings` adds the checks for serving."""
 
     model_config = SettingsConfigDict(
-        env_file=SERVER_DIRECTORY / ".env",
+        env_file=os.environ.get("ENV_FILE", SERVER_DIRECTORY / ".env"),
         env_ignore_empty=True,
         extra="ignore",
         hide_input_in_errors=True,

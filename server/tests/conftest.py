@@ -7,7 +7,8 @@ from fastapi.testclient import TestClient
 from dev.databases import create_temporary_database
 from kitted.database import Base, create_database_engine, create_session_factory
 from kitted.main import create_app
-from kitted.settings import Settings
+from kitted.settings import ProductionSettings, Settings
+from tests.support.api import sign_in
 from tests.support.fakes import RecordingChatModel, RecordingMailer
 
 
@@ -25,8 +26,9 @@ def migrated_database_url():
 @pytest.fixture(autouse=True)
 def isolate_settings(migrated_database_url, monkeypatch):
     """Keep the developer's environment and `.env` out of every test's settings."""
-    monkeypatch.setitem(Settings.model_config, "env_file", None)
-    for field_name in Settings.model_fields:
+    for settings_class in (Settings, ProductionSettings):
+        monkeypatch.setitem(settings_class.model_config, "env_file", None)
+    for field_name in ProductionSettings.model_fields:
         monkeypatch.delenv(field_name.upper(), raising=False)
     monkeypatch.setenv("DATABASE_URL", migrated_database_url)
 
@@ -85,3 +87,9 @@ def create_client(settings, mailer, chat_model):
 @pytest.fixture
 def client(create_client):
     return create_client()
+
+
+@pytest.fixture
+def headers(client):
+    """The Authorization header of a signed-in user."""
+    return sign_in(client)
