@@ -31,7 +31,6 @@ export const palette = {
 
 export const fontFamilies = {
   regular: 'Saira_400Regular',
-  medium: 'Saira_500Medium',
   semiBold: 'Saira_600SemiBold',
   bold: 'Saira_700Bold',
 };

@@ -15,6 +15,7 @@ export default function ListRow({
   title,
   titleTone,
   detail,
+  badge,
   children,
   style,
   ...containerProps
@@ -33,6 +34,7 @@ export default function ListRow({
             {detail}
           </Typography>
         ) : null}
+        {badge ? <View style={styles.badge}>{badge}</View> : null}
       </View>
       {children}
     </Container>
@@ -48,5 +50,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     rowGap: 4,
   },
+  badge: { marginTop: 4 },
   fullWidthText: { flexGrow: 1, flexBasis: '70%' },
 });

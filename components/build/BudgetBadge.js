@@ -1,0 +1,6 @@
+import { palette } from '../../styles/theme';
+import Badge from '../ui/Badge';
+
+export default function BudgetBadge() {
+  return <Badge label="Within budget" icon="check-circle" color={palette.success} />;
+}

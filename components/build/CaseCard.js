@@ -1,0 +1,101 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsCompact, useIsStacked } from '../../hooks/useLayoutDensity';
+import { layoutStyles } from '../../styles/layoutStyles';
+import { palette } from '../../styles/theme';
+import { describeFailureReason, describeGpuSwap } from '../../utils/describeFit';
+import { describeCaseSize } from '../../utils/describePart';
+import { formatPounds } from '../../utils/formatMoney';
+import CaseImage from '../artwork/CaseImage';
+import Badge from '../ui/Badge';
+import Icon from '../ui/Icon';
+import PressableCard from '../ui/PressableCard';
+import Typography from '../ui/Typography';
+import CaseAlternative from './CaseAlternative';
+
+function getNotes({ status, failureReasons, gpuSwap, parts }) {
+  if (status !== 'ok') return failureReasons.map(describeFailureReason);
+  return gpuSwap ? [describeGpuSwap(gpuSwap, parts.gpu)] : [];
+}
+
+/** @param {{option: import('../../recommender/getCaseOptions').CaseOption}} props */
+function CaseCard({ option, games, resolution, isSelected, onChange }) {
+  const { casePart, recommendation, alternative } = option;
+  const isCompact = useIsCompact();
+  const isStacked = useIsStacked();
+  const doesFit = recommendation.status === 'ok';
+  const notes = getNotes(recommendation);
+  const size = describeCaseSize(casePart.specs);
+  const price = formatPounds(casePart.pricePence);
+  const fitLabel = doesFit ? 'Fits' : 'Doesn’t fit';
+
+  return (
+    <View>
+      <PressableCard
+        aria-label={[casePart.name, size, price, fitLabel, ...notes].join(', ')}
+        isSelected={isSelected && doesFit}
+        disabled={!doesFit}
+        onPress={() => onChange({ caseId: casePart.id })}
+        style={[styles.card, !isStacked && layoutStyles.row, alternative && styles.openCard]}
+      >
+        <CaseImage
+          specs={casePart.specs}
+          size={isCompact ? 88 : 112}
+          hasGpu={recommendation.parts?.gpu !== null}
+          isDimmed={!doesFit}
+          isToScale
+        />
+        <View style={[styles.details, !isStacked && layoutStyles.fill]}>
+          <Typography variant="row" tone={doesFit ? 'text' : 'tertiary'}>
+            {casePart.name}
+          </Typography>
+          <Typography variant="caption" tone={doesFit ? 'secondary' : 'tertiary'}>
+            {size}
+          </Typography>
+          <View style={layoutStyles.spreadRow}>
+            <Typography variant="section" tone={doesFit ? 'text' : 'tertiary'}>
+              {price}
+            </Typography>
+            <View>
+              <Badge
+                label={fitLabel}
+                icon={doesFit ? 'check-circle' : 'close-circle'}
+                color={doesFit ? palette.success : palette.secondary}
+              />
+            </View>
+          </View>
+          {notes.map((note) => (
+            <View key={note} style={styles.note}>
+              <Icon
+                name={doesFit ? 'swap-horizontal' : 'alert'}
+                size={16}
+                color={palette.warning}
+              />
+              <Typography variant="caption" tone="warning" style={layoutStyles.fill}>
+                {note}
+              </Typography>
+            </View>
+          ))}
+        </View>
+      </PressableCard>
+      {alternative && (
+        <CaseAlternative
+          alternative={alternative}
+          games={games}
+          resolution={resolution}
+          onSelect={() => onChange({ caseId: casePart.id, tierChoice: alternative.tier })}
+        />
+      )}
+    </View>
+  );
+}
+
+export default memo(CaseCard);
+
+const styles = StyleSheet.create({
+  card: { padding: 10, paddingRight: 14 },
+  openCard: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  details: { gap: 4 },
+  note: { flexDirection: 'row', gap: 6 },
+});

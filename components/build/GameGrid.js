@@ -1,0 +1,59 @@
+import { useCallback } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { DEVICE_WRITE_FAILURE } from '../../constants/notices';
+import { useRemoveCustomGame } from '../../hooks/useCustomGames';
+import { useDraftActions } from '../../hooks/useDraft';
+import { useIsStacked } from '../../hooks/useLayoutDensity';
+import { GUTTER } from '../../styles/theme';
+import { displayToast } from '../../utils/displayToast';
+import GameTile, { TILE_MARGIN } from './GameTile';
+
+export default function GameGrid({ games, header, emptyState }) {
+  const columnCount = useIsStacked() ? 1 : 2;
+  const { setGameSelected } = useDraftActions();
+  const { mutate: removeCustomGame } = useRemoveCustomGame();
+
+  const removeGame = useCallback(
+    (game) =>
+      removeCustomGame(game.id, {
+        onSuccess: () => displayToast(`Deleted ${game.name}`),
+        onError: () => displayToast(DEVICE_WRITE_FAILURE, 'error'),
+      }),
+    [removeCustomGame],
+  );
+
+  const renderTile = useCallback(
+    ({ item: game }) => (
+      <GameTile
+        game={game}
+        columnCount={columnCount}
+        onSelectedChange={setGameSelected}
+        onRemove={removeGame}
+      />
+    ),
+    [columnCount, setGameSelected, removeGame],
+  );
+
+  return (
+    <FlatList
+      key={columnCount}
+      data={games}
+      numColumns={columnCount}
+      renderItem={renderTile}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={emptyState}
+      initialNumToRender={5}
+      maxToRenderPerBatch={3}
+      windowSize={4}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: GUTTER - TILE_MARGIN, paddingTop: 8 },
+  header: { paddingHorizontal: TILE_MARGIN },
+});

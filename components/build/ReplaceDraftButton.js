@@ -1,0 +1,46 @@
+import { useState } from 'react';
+
+import { DEVICE_WRITE_FAILURE } from '../../constants/notices';
+import { useDraftSelector } from '../../hooks/useDraft';
+import { useDraftSavedBuildId } from '../../hooks/useDraftSavedBuildId';
+import { useReplaceDraft } from '../../hooks/useReplaceDraft';
+import { selectGames } from '../../store/draftSelectors';
+import { displayToast } from '../../utils/displayToast';
+import { formatCount } from '../../utils/formatText';
+import Button from '../ui/Button';
+import ConfirmDialog from '../ui/ConfirmDialog';
+
+/** A Button that gives `replacement` to `useReplaceDraft`, asking first if the draft is unsaved. */
+export default function ReplaceDraftButton({ replacement, ...buttonProps }) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const replaceDraft = useReplaceDraft();
+  const gameCount = useDraftSelector(selectGames).length;
+  const isUnsaved = useDraftSavedBuildId() === null && gameCount > 0;
+
+  function confirmReplacement() {
+    setIsConfirming(false);
+    replaceDraft.mutate(replacement, {
+      onError: () => displayToast(DEVICE_WRITE_FAILURE, 'error'),
+    });
+  }
+
+  return (
+    <>
+      <Button
+        onPress={isUnsaved ? () => setIsConfirming(true) : confirmReplacement}
+        {...buttonProps}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title="Replace your unsaved build?"
+          message={`The build you’re working on, with ${formatCount(gameCount, 'game')}, hasn’t been saved. This will replace it.`}
+          confirmLabel="Replace"
+          cancelLabel="Keep it"
+          isDestructive
+          onConfirm={confirmReplacement}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useDraftActions, useDraftSelector } from '../../hooks/useDraft';
+import { selectGames } from '../../store/draftSelectors';
+import { GUTTER, MIN_TOUCH_SIZE } from '../../styles/theme';
+import Chip from '../ui/Chip';
+import Typography from '../ui/Typography';
+
+/** Keeps its height when empty, so that the grid does not move under the first tap. */
+export default function SelectedGameChips() {
+  const games = useDraftSelector(selectGames);
+  const { setGameSelected } = useDraftActions();
+  const scrollViewRef = useRef(null);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}
+    >
+      {games.length === 0 && (
+        <Typography variant="overline" tone="tertiary">
+          Tap the games you play
+        </Typography>
+      )}
+      {games.map((game) => (
+        <Chip
+          key={game.id}
+          label={game.name}
+          isRemovable
+          onPress={() => setGameSelected(game.id, false)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { marginHorizontal: -GUTTER, marginTop: 4 },
+  chips: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', gap: 8, paddingHorizontal: GUTTER },
+});

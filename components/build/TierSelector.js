@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { TIER_APPEARANCE } from '../../constants/tierAppearance';
+import { applyInputChange } from '../../recommender/applyInputChange';
+import { TIERS } from '../../recommender/constants';
+import { estimateBuild } from '../../recommender/estimateBuild';
+import { resolveTier } from '../../recommender/resolveTier';
+import { selectBudgetPence } from '../../store/draftSelectors';
+import { layoutStyles } from '../../styles/layoutStyles';
+import { palette } from '../../styles/theme';
+import { isWithinBudget } from '../../utils/budget';
+import Card from '../ui/Card';
+import ListRow from '../ui/ListRow';
+import PressableCard from '../ui/PressableCard';
+import RadioMark from '../ui/RadioMark';
+import TierRow from './TierRow';
+
+export default function TierSelector({ catalogueIndex, input, onChange }) {
+  const budgetPence = useSelector(selectBudgetPence);
+  const isAuto = input.tierChoice === 'auto';
+  const autoTier = resolveTier(catalogueIndex, { ...input, tierChoice: 'auto' });
+  const target = input.streaming ? `${input.resolution} with streaming` : input.resolution;
+  const autoReason = `${target} calls for ${TIER_APPEARANCE[autoTier].name}`;
+
+  function renderTier(tier) {
+    const tierInput = applyInputChange(catalogueIndex, input, { tierChoice: tier });
+    const totalPence = estimateBuild(catalogueIndex, tierInput)?.totalPence;
+    return (
+      <TierRow
+        key={tier}
+        tierRule={catalogueIndex.tierRules[tier]}
+        totalPence={totalPence}
+        isWithinBudget={isWithinBudget(totalPence, budgetPence)}
+        isSelected={input.tierChoice === tier}
+        onSelect={onChange}
+      />
+    );
+  }
+
+  return (
+    <View role="radiogroup" aria-label="Tier" style={layoutStyles.stack}>
+      <PressableCard
+        aria-label={`Auto, ${autoReason}`}
+        isSelected={isAuto}
+        onPress={() => onChange({ tierChoice: 'auto' })}
+        style={styles.autoCard}
+      >
+        <ListRow
+          icon="auto-fix"
+          iconColor={palette.selection}
+          isIconSolid
+          title="Auto"
+          detail={autoReason}
+        >
+          <RadioMark isSelected={isAuto} />
+        </ListRow>
+      </PressableCard>
+      <Card>{TIERS.map(renderTier)}</Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  autoCard: { padding: 0 },
+});
