@@ -1,0 +1,124 @@
+import { StyleSheet, View } from 'react-native';
+
+import { TIER_APPEARANCE } from '../../constants/tierAppearance';
+import { compareBuilds } from '../../recommender/compareBuilds';
+import { layoutStyles } from '../../styles/layoutStyles';
+import { describeOverBudget, isWithinBudget } from '../../utils/budget';
+import { describeFailureReasons } from '../../utils/describeFit';
+import {
+  describeDearerButSlower,
+  describeSettings,
+  findGameName,
+  formatFps,
+} from '../../utils/describeFramerate';
+import { formatPounds, formatPriceDifference } from '../../utils/formatMoney';
+import { capitalise } from '../../utils/formatText';
+import IconBadge from '../ui/IconBadge';
+import PressableCard from '../ui/PressableCard';
+import Typography from '../ui/Typography';
+import BudgetStatus from './BudgetStatus';
+import FramerateBar from './FramerateBar';
+
+/** Figures for integrated graphics come from lower settings than the other tiers', so say which. */
+function formatPrediction({ fps, estimationMethod, conditions }) {
+  const isLowerBound = estimationMethod === 'lower_bound';
+  return isLowerBound
+    ? `At least ${formatFps(fps)} (${describeSettings(conditions)})`
+    : formatFps(fps);
+}
+
+function describeAction(isCurrent, doesFit) {
+  if (isCurrent) return 'Your current tier';
+  return doesFit ? 'Tap to switch' : 'Tap to switch and pick another case';
+}
+
+/** `current` is the current tier's recommendation. */
+export default function TierComparisonCard({ option, current, games, budgetPence, onSelect }) {
+  const { tier, isCurrent, recommendation } = option;
+  const { name, icon, color } = TIER_APPEARANCE[tier];
+  const { status, parts, totalPence, predictions = [], failureReasons } = recommendation;
+  const doesFit = status === 'ok';
+  const isComparable = doesFit && !isCurrent && current.status === 'ok';
+  const difference = isComparable ? compareBuilds(current, recommendation) : null;
+
+  const headline = doesFit ? formatPounds(totalPence) : 'Doesn’t fit';
+  const priceChange =
+    difference && capitalise(formatPriceDifference(difference.priceDifferencePence));
+  const summary = doesFit
+    ? `${parts.gpu?.specs.gpuModel ?? 'Integrated graphics'} with ${parts.cpu.name}`
+    : describeFailureReasons(failureReasons);
+  const note = difference && describeDearerButSlower(difference, games);
+  const figures = predictions.map((prediction) => ({
+    ...prediction,
+    gameName: findGameName(games, prediction.gameId),
+    text: formatPrediction(prediction),
+  }));
+  const label = [
+    name,
+    headline,
+    priceChange,
+    isWithinBudget(totalPence, budgetPence) && 'within budget',
+    doesFit && describeOverBudget(totalPence, budgetPence),
+    summary,
+    ...figures.map(({ gameName, text }) => `${gameName} ${text}`),
+    note,
+  ];
+
+  return (
+    <PressableCard
+      aria-label={label.filter(Boolean).join(', ')}
+      isSelected={isCurrent}
+      onPress={onSelect}
+      style={layoutStyles.stack}
+    >
+      <View style={[layoutStyles.row, styles.header]}>
+        <IconBadge icon={icon} color={color} size={40} />
+        <View style={styles.title}>
+          <Typography variant="section">{name}</Typography>
+          <Typography variant="caption" tone="link">
+            {describeAction(isCurrent, doesFit)}
+          </Typography>
+        </View>
+        <View style={styles.price}>
+          <Typography variant="figure" tone={doesFit ? 'text' : 'tertiary'}>
+            {headline}
+          </Typography>
+          {priceChange && (
+            <Typography variant="caption" tone="secondary">
+              {priceChange}
+            </Typography>
+          )}
+        </View>
+      </View>
+      {doesFit && <BudgetStatus totalPence={totalPence} budgetPence={budgetPence} />}
+      <Typography variant="caption" tone={doesFit ? 'secondary' : 'warning'}>
+        {summary}
+      </Typography>
+      {figures.map(({ gameId, gameName, fps, text }) => (
+        <View key={gameId} style={styles.figure}>
+          <View style={layoutStyles.spreadRow}>
+            <Typography variant="caption" style={layoutStyles.shrink}>
+              {gameName}
+            </Typography>
+            <Typography variant="label" tone={fps === null ? 'tertiary' : 'text'}>
+              {text}
+            </Typography>
+          </View>
+          {fps !== null && <FramerateBar fps={fps} />}
+        </View>
+      ))}
+      {note && (
+        <Typography variant="caption" tone="tertiary">
+          {note}
+        </Typography>
+      )}
+    </PressableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexWrap: 'wrap' },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
+  price: { alignItems: 'flex-end' },
+  figure: { gap: 4 },
+});
