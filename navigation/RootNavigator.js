@@ -1,0 +1,46 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { NavigationContainer } from '@react-navigation/native';
+
+import TabBar from '../components/layout/TabBar';
+import { navigationTheme } from '../styles/libraryThemes';
+import BuildStack from './BuildStack';
+import { linking } from './linking';
+
+const Tabs = createBottomTabNavigator();
+
+const DOCUMENT_TITLE = {
+  formatter: (options) => (options?.title ? `${options.title} · Kitted` : 'Kitted'),
+};
+
+export default function RootNavigator() {
+  return (
+    <NavigationContainer theme={navigationTheme} linking={linking} documentTitle={DOCUMENT_TITLE}>
+      <Tabs.Navigator
+        backBehavior="history"
+        screenOptions={{ headerShown: false }}
+        tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
+      >
+        <Tabs.Screen
+          name="BuildTab"
+          component={BuildStack}
+          options={{ tabBarLabel: 'Build', iconName: 'desktop-tower' }}
+        />
+        <Tabs.Screen
+          name="SavedTab"
+          getComponent={() => require('./SavedStack').default}
+          options={{ tabBarLabel: 'Saved', iconName: 'bookmark' }}
+        />
+        <Tabs.Screen
+          name="AssistantTab"
+          getComponent={() => require('../screens/AssistantScreen').default}
+          options={{ title: 'Assistant', tabBarLabel: 'Assistant', iconName: 'message-text' }}
+        />
+        <Tabs.Screen
+          name="AccountTab"
+          getComponent={() => require('./AccountStack').default}
+          options={{ tabBarLabel: 'Account', iconName: 'account-circle' }}
+        />
+      </Tabs.Navigator>
+    </NavigationContainer>
+  );
+}
