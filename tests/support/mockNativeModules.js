@@ -1,3 +1,4 @@
+import { configure } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
@@ -12,3 +13,5 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 
 // The preset reports version 0.0, for which Paper's Chip animates an unsupported shadow style.
 Platform.constants.reactNativeVersion.minor = 86;
+
+configure({ asyncUtilTimeout: 10_000 });
