@@ -11,8 +11,16 @@ import Typography from './Typography';
 /**
  * A centred dialog, open for as long as it is mounted. `children` scroll; `actions` stay in view
  * above the keyboard. A dialog that holds typed text sets `isBackdropDismissive` to false.
+ * A virtualised list cannot be nested in a ScrollView, so it is passed as `list` instead.
  */
-export default function Dialog({ title, onClose, isBackdropDismissive = true, actions, children }) {
+export default function Dialog({
+  title,
+  onClose,
+  isBackdropDismissive = true,
+  actions,
+  list,
+  children,
+}) {
   const insets = useSafeAreaInsets();
   const animationMs = useReducedMotion() ? 1 : 160;
 
@@ -49,13 +57,15 @@ export default function Dialog({ title, onClose, isBackdropDismissive = true, ac
             </Typography>
             <IconButton icon="close" label="Close" color={palette.secondary} onPress={onClose} />
           </View>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          {list ?? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
           {actions && <View style={styles.actions}>{actions}</View>}
         </View>
       </KeyboardAvoidingView>
