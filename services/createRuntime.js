@@ -15,15 +15,13 @@ import { createDraftWriter, loadDraft } from './draftPersistence';
 import { CATALOGUE_KEY, CUSTOM_GAMES_KEY, USER_DATA_KEY } from './queryKeys';
 import { createSyncEngine } from './sync/createSyncEngine';
 
-const MUTATION_GC_TIME_MS = 1_000;
-
 async function createQueryClient(database) {
   // networkMode 'always' keeps SQLite queries and mutations running offline. Every write
   // invalidates its queries, so none goes stale with time.
   const queryClient = new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', staleTime: Infinity, gcTime: Infinity, retry: false },
-      mutations: { networkMode: 'always', gcTime: MUTATION_GC_TIME_MS },
+      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
   queryClient.setQueryData(CATALOGUE_KEY, await loadCachedCatalogue(database));

@@ -1,13 +1,14 @@
 import { randomUUID } from 'expo-crypto';
 
 import { deleteAccount, GUEST_OWNER_ID } from '../database/accountRepository';
-import { deleteRecord, getRecord, listBuildIds, putRecord } from '../database/buildRepository';
+import { deleteRecord, getRecord, listBuildIds, putRecords } from '../database/buildRepository';
 import { moveConflicts } from '../database/conflictRepository';
 import { moveThread } from '../database/messageRepository';
 
 /** Stores a record that the server has not seen. Only an account's records await upload. */
 export function putLocalRecord(connection, ownerId, record) {
-  return putRecord(connection, ownerId, record, ownerId === GUEST_OWNER_ID ? 'local' : 'pending');
+  const syncState = ownerId === GUEST_OWNER_ID ? 'local' : 'pending';
+  return putRecords(connection, ownerId, [record], syncState);
 }
 
 async function moveBuild(connection, source, target) {

@@ -63,22 +63,31 @@ export async function getSavedBuild(connection, ownerId, id) {
   return { ...record, ...columns, ownerId: row.ownerId === GUEST_OWNER_ID ? null : row.ownerId };
 }
 
-/** @returns {Promise<BuildRecord | null>} the owner's own record, which can be a tombstone */
-export async function getRecord(connection, ownerId, id) {
-  const row = await connection.getFirstAsync(
-    'SELECT record_json FROM builds WHERE owner_id = ? AND id = ?',
-    [ownerId, id],
+/** @returns {Promise<Map<string, BuildRecord>>} the owner's own records, tombstones included */
+export async function getRecordsById(connection, ownerId, ids) {
+  const rows = await connection.getAllAsync(
+    `SELECT id, record_json FROM builds WHERE owner_id = ? AND id IN (${ids.map(() => '?').join()})`,
+    [ownerId, ...ids],
   );
-  return row ? JSON.parse(row.record_json) : null;
+  return new Map(rows.map((row) => [row.id, JSON.parse(row.record_json)]));
 }
 
-/** Inserts or replaces the record, which clears any rejection. */
-export function putRecord(connection, ownerId, record, syncState) {
-  return connection.runAsync(
+/** @returns {Promise<BuildRecord | null>} the owner's own record, which can be a tombstone */
+export async function getRecord(connection, ownerId, id) {
+  return (await getRecordsById(connection, ownerId, [id])).get(id) ?? null;
+}
+
+/**
+ * Inserts or replaces the records, which clears any rejection. A page of records is one statement,
+ * because each statement costs several round trips to the SQLite thread.
+ */
+export async function putRecords(connection, ownerId, records, syncState) {
+  if (records.length === 0) return;
+  await connection.runAsync(
     `INSERT OR REPLACE INTO builds
        (owner_id, id, updated_at, is_deleted, sync_state, summary_json, record_json)
-     VALUES (?, ?, ?, ?, ?, ?, ?)`,
-    [
+     VALUES ${records.map(() => '(?, ?, ?, ?, ?, ?, ?)').join()}`,
+    records.flatMap((record) => [
       ownerId,
       record.id,
       record.updatedAt,
@@ -86,7 +95,7 @@ export function putRecord(connection, ownerId, record, syncState) {
       syncState,
       record.deleted ? null : JSON.stringify(summarizeBuild(record)),
       JSON.stringify(record),
-    ],
+    ]),
   );
 }
 

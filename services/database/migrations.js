@@ -28,9 +28,12 @@ export const MIGRATIONS = [
      sync_state TEXT NOT NULL CHECK (sync_state IN ('local', 'pending', 'synced')),
      rejection_code TEXT,
      summary_json TEXT,
-     record_json TEXT NOT NULL, -- last, so that the list does not read its overflow pages
+     record_json TEXT NOT NULL,
      PRIMARY KEY (owner_id, id)
    );
+   -- Covers the list and the upload queue, which then read none of the large records.
+   CREATE INDEX builds_without_records ON builds
+     (owner_id, is_deleted, updated_at, id, sync_state, rejection_code, summary_json);
    CREATE TABLE conflicts (
      id INTEGER PRIMARY KEY AUTOINCREMENT,
      owner_id TEXT NOT NULL,

@@ -5,7 +5,13 @@ import {
   setLastSyncedAt,
   setSyncCursor,
 } from '../database/accountRepository';
-import { getRecord, listPendingIds, markRejected, putRecord } from '../database/buildRepository';
+import {
+  getRecord,
+  getRecordsById,
+  listPendingIds,
+  markRejected,
+  putRecords,
+} from '../database/buildRepository';
 import { insertConflict } from '../database/conflictRepository';
 import { deleteThread } from '../database/messageRepository';
 import { decideMerge } from './mergeRules';
@@ -23,17 +29,26 @@ function requireSession(session, task) {
   };
 }
 
-async function mergeRecord(connection, { session, deviceId }, incomingRecord) {
+async function mergeRecords(connection, { session, deviceId }, incomingRecords) {
   const { userId } = session;
-  const localRecord = await getRecord(connection, userId, incomingRecord.id);
-  const decision = decideMerge(localRecord, incomingRecord, deviceId);
-  if (decision === 'keep') return;
+  const ids = incomingRecords.map(({ id }) => id);
+  const localRecordsById = await getRecordsById(connection, userId, ids);
 
-  if (decision === 'conflict') {
-    await insertConflict(connection, userId, localRecord, incomingRecord);
+  const winningRecords = [];
+  for (const incomingRecord of incomingRecords) {
+    const localRecord = localRecordsById.get(incomingRecord.id) ?? null;
+    const decision = decideMerge(localRecord, incomingRecord, deviceId);
+    if (decision === 'keep') continue;
+
+    winningRecords.push(incomingRecord);
+    if (decision === 'conflict') {
+      await insertConflict(connection, userId, localRecord, incomingRecord);
+    }
+    if (localRecord && incomingRecord.deleted) {
+      await deleteThread(connection, userId, incomingRecord.id);
+    }
   }
-  await putRecord(connection, userId, incomingRecord, 'synced');
-  if (incomingRecord.deleted) await deleteThread(connection, userId, incomingRecord.id);
+  await putRecords(connection, userId, winningRecords, 'synced');
 }
 
 async function pullBuilds(context) {
@@ -46,7 +61,7 @@ async function pullBuilds(context) {
     const { builds, cursor } = page;
     await database.write(
       requireSession(session, async (connection) => {
-        for (const record of builds) await mergeRecord(connection, context, record);
+        await mergeRecords(connection, context, builds);
         await setSyncCursor(connection, session.userId, cursor);
       }),
     );
@@ -63,7 +78,7 @@ async function pushBuild(context, id) {
   let storeOutcome;
   try {
     const storedRecord = await putBuild(api, session.accessToken, record);
-    storeOutcome = (connection) => mergeRecord(connection, context, storedRecord);
+    storeOutcome = (connection) => mergeRecords(connection, context, [storedRecord]);
   } catch (error) {
     if (!REJECTION_STATUSES.includes(error.status)) throw error;
     storeOutcome = (connection) => markRejected(connection, session.userId, record, error.code);

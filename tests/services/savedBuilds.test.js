@@ -1,3 +1,4 @@
+import { listBuildSummaries, listPendingIds } from '../../services/database/buildRepository';
 import { createBuildContent } from '../support/createBuildContent';
 import { createTestServices } from '../support/createTestServices';
 import { startDevice } from '../support/startDevice';
@@ -57,6 +58,16 @@ test('lists the most recently updated build first', async () => {
   await device.renameBuild({ id, name: 'Renamed' });
 
   expect((await device.listBuilds()).map(({ name }) => name)).toEqual(['Renamed', 'Second']);
+});
+
+test.each([listBuildSummaries, listPendingIds])('%p reads only the index', async (listRows) => {
+  const getAllAsync = jest.fn(async () => []);
+  await listRows({ getAllAsync }, 'user');
+  const [sql, parameters] = getAllAsync.mock.calls[0];
+
+  const [firstStep] = device.services.sqlite.query(`EXPLAIN QUERY PLAN ${sql}`, parameters);
+
+  expect(firstStep.detail).toContain('COVERING INDEX');
 });
 
 test('creates a second build when the same draft is saved again', async () => {
