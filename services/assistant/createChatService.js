@@ -93,7 +93,9 @@ export function createChatService({ database, api, sessionManager, getTimeMs, on
     async retryMessage({ messageId, buildSummary }) {
       const messages = await database.write(async (connection) => {
         const question = await getMessage(connection, messageId);
-        return question?.status === 'failed' ? queueQuestion(connection, question) : null;
+        if (question?.status !== 'failed') return null;
+        // `retryAfterSeconds` counts from `createdAt`, so it must be the latest attempt's time.
+        return queueQuestion(connection, { ...question, ...createIdentity(), id: messageId });
       });
       if (!messages) return;
       deliverQuestion(messageId, { buildSummary, messages });

@@ -67,6 +67,18 @@ test('resends a failed message once when Retry is pressed twice', async () => {
   ]);
 });
 
+test('dates a retried message by its latest attempt', async () => {
+  const { id: messageId, createdAt } = await askFailingQuestion('Question');
+  const retryTimeMs = Date.parse(createdAt) + 60_000;
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(retryTimeMs);
+
+  await device.retryMessage({ messageId, buildSummary });
+  clock.mockRestore();
+
+  const [question] = await device.listMessages(draftId);
+  expect(Date.parse(question.createdAt)).toBe(retryTimeMs);
+});
+
 test('moves a retried message below later ones', async () => {
   const { id: messageId } = await askFailingQuestion('First');
   await askQuestion('Second');
