@@ -1,14 +1,15 @@
 """The base models of every request and response schema."""
 
 import re
-from collections.abc import Iterable
 
 from pydantic import BaseModel, ConfigDict, model_validator
 from pydantic.alias_generators import to_camel
-from pydantic_core import InitErrorDetails, PydanticCustomError, ValidationError
+from pydantic_core import InitErrorDetails, PydanticCustomError, ValidationError, to_json
 
 # JSON can express these, but PostgreSQL cannot store NUL and UTF-8 cannot encode a lone surrogate.
 INVALID_CHARACTER_PATTERN = re.compile("[\x00\ud800-\udfff]")
+# No schema has a field this deep, so validation discards or rejects anything deeper.
+MAX_FIELD_DEPTH = 10
 
 FieldPath = tuple[str | int, ...]
 
@@ -26,12 +27,12 @@ class WireModel(BaseModel):
 
 
 class RequestBody(WireModel):
-    """The top level of a request body. It rejects invalid text at any depth."""
+    """The top level of a request body. It rejects invalid text in nested models too."""
 
     @model_validator(mode="before")
     @classmethod
     def reject_invalid_text(cls, data: object) -> object:
-        path = find_invalid_text(data)
+        path = find_invalid_text(data) if may_hold_invalid_text(data) else None
         if path is None:
             return data
         error = PydanticCustomError("invalid_text", "contains a NUL character or a lone surrogate")
@@ -39,22 +40,23 @@ class RequestBody(WireModel):
         raise ValidationError.from_exception_data(cls.__name__, [details])
 
 
-def find_invalid_text(data: object) -> FieldPath | None:
+def may_hold_invalid_text(data: object) -> bool:
+    """A test in native code that spares almost every request the search."""
+    try:
+        return b"\\u0000" in to_json(data)
+    except ValueError:
+        return True
+
+
+def find_invalid_text(value: object, path: FieldPath = ()) -> FieldPath | None:
     """Return the path of a string with an invalid character, or of the object with such a key."""
-    containers: list[tuple[FieldPath, object]] = [((), data)]
-    while containers:
-        path, container = containers.pop()
-        entries: Iterable[tuple[str | int, object]] = ()
-        if isinstance(container, dict):
-            if INVALID_CHARACTER_PATTERN.search("".join(container)):
-                return path
-            entries = container.items()
-        elif isinstance(container, list):
-            entries = enumerate(container)
-        for key, value in entries:
-            if isinstance(value, str):
-                if INVALID_CHARACTER_PATTERN.search(value):
-                    return (*path, key)
-            elif isinstance(value, (dict, list)):
-                containers.append(((*path, key), value))
+    if isinstance(value, str):
+        return path if INVALID_CHARACTER_PATTERN.search(value) else None
+    if not isinstance(value, dict | list) or len(path) == MAX_FIELD_DEPTH:
+        return None
+    if isinstance(value, dict) and INVALID_CHARACTER_PATTERN.search("".join(value)):
+        return path
+    for key, item in value.items() if isinstance(value, dict) else enumerate(value):
+        if item_path := find_invalid_text(item, (*path, key)):
+            return item_path
     return None

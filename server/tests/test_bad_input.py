@@ -125,6 +125,16 @@ def test_no_field_value_causes_a_server_error(send_value, route_name, value):
     assert statuses <= {200, 422}
 
 
+def test_escape_sequence_as_literal_text_is_accepted(client, headers):
+    assert put_build(client, headers, create_build(name=r"\u0000")).json()["name"] == r"\u0000"
+
+
+def test_deeply_nested_value_gets_422(send_content):
+    content = '{"email": ' + "[" * 500 + '"\\u0000"' + "]" * 500 + "}"
+
+    assert get_error(send_content("request", content)) == INVALID_REQUEST
+
+
 def test_name_length_is_counted_in_code_points(client, headers):
     assert put_build(client, headers, create_build(name="🎮" * 40)).json()["name"] == "🎮" * 40
 

@@ -4,7 +4,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, delete, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from kitted.accounts.models import User, UserSession
 from kitted.accounts.tokens import InvalidSessionError, TokenClaims
@@ -29,8 +29,10 @@ async def check_session(session: AsyncSession, claims: TokenClaims) -> None:
         raise await get_revocation_error(session, claims)
 
 
-async def get_revocation_error(session: AsyncSession, claims: TokenClaims) -> InvalidSessionError:
-    if await session.get(User, claims.user_id) is None:
+async def get_revocation_error(
+    database: AsyncSession | AsyncConnection, claims: TokenClaims
+) -> InvalidSessionError:
+    if await database.scalar(select(User.id).where(User.id == claims.user_id)) is None:
         return InvalidSessionError("account_deleted", "This account has been deleted.")
     return InvalidSessionError()
 

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -33,6 +34,15 @@ def encode_token(claims: TokenClaims, secret: SecretStr) -> str:
 
 def decode_token(token: str, secret: SecretStr) -> TokenClaims:
     """Verify the signature and the expiry. The caller checks that the session still exists."""
+    claims = _verify_token(token, secret)
+    if claims.expires_at <= datetime.now(UTC):
+        raise InvalidSessionError
+    return claims
+
+
+# A sync sends one token many times, and decoding it is a tenth of the cost of a write.
+@lru_cache(maxsize=1024)
+def _verify_token(token: str, secret: SecretStr) -> TokenClaims:
     try:
         payload = jwt.decode(
             token, secret.get_secret_value(), [ALGORITHM], {"require": ["sub", "sid", "exp"]}

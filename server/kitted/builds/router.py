@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Query, Request, Response
 
 from kitted.accounts.dependencies import ActiveClaims, UncheckedClaims
 from kitted.builds import service
@@ -33,11 +33,7 @@ async def list_builds(
 
 @router.put("/builds/{id}", response_model=Build | BuildTombstone)
 async def put_build(
-    id: UUID,
-    upload: RecordUpload,
-    claims: UncheckedClaims,
-    session: DatabaseSession,
-    settings: AppSettings,
+    id: UUID, upload: RecordUpload, claims: UncheckedClaims, request: Request
 ) -> Response:
     """Store the record if its `updatedAt` is the later one, and return whichever is stored.
 
@@ -45,5 +41,8 @@ async def put_build(
     """
     if upload.id != id:
         raise ApiError(422, "invalid_request", "id: differs from the id in the path")
-    document = await service.store_record(session, claims, upload, settings.max_builds_per_account)
+    # This is the most frequent write, so it does without an ORM session and further dependencies.
+    state = request.app.state
+    max_build_count = state.settings.max_builds_per_account
+    document = await service.store_record(state.engine, claims, upload, max_build_count)
     return create_json_response(document)

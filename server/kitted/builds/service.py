@@ -5,7 +5,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select, text
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from kitted.accounts.sessions import get_revocation_error
 from kitted.accounts.tokens import TokenClaims
@@ -14,70 +14,45 @@ from kitted.builds.schemas import Build, BuildTombstone, RecordUpload
 from kitted.errors import ApiError
 from kitted.live.notifications import CHANNEL, LiveEvent
 
-# The user's row lock is held until commit, so revisions become visible in order and a cursor
-# cannot skip one. The statement also checks the session, which saves a round trip.
-INCREMENT_REVISION = text("""
-    UPDATE users SET build_revision = build_revision + 1
-    WHERE id = :user_id AND EXISTS (SELECT FROM user_sessions WHERE id = :session_id)
-    RETURNING build_revision
-""")
-
-# This is a separate statement so that its snapshot is taken after the lock. It returns no row when
-# the stored record is at least as late. Its subqueries see the table as it was before the write.
-UPSERT_BUILD = text("""
-    INSERT INTO builds (user_id, id, revision, updated_at, is_deleted, document)
-    VALUES (:user_id, :id, :revision, :updated_at, :is_deleted, :document)
-    ON CONFLICT (user_id, id) DO UPDATE
-    SET revision = excluded.revision, updated_at = excluded.updated_at,
-        is_deleted = excluded.is_deleted, document = excluded.document
-    WHERE builds.updated_at < excluded.updated_at
-    RETURNING
-        NOT is_deleted
-            AND NOT EXISTS (
-                SELECT FROM builds WHERE user_id = :user_id AND id = :id AND NOT is_deleted
-            )
-            AND (SELECT count(*) FROM builds WHERE user_id = :user_id AND NOT is_deleted)
-                >= :max_build_count
-            AS is_over_limit,
-        pg_notify(:channel, :event)
+# Migration 0003 defines the function, which locks the user's row and checks the session, the
+# stored record and the limit. It runs in autocommit mode, so a write is one round trip.
+STORE_BUILD = text("""
+    SELECT outcome, stored_document,
+        CASE WHEN outcome = 'stored' THEN pg_notify(:channel, :event) END
+    FROM store_build(
+        :user_id, :session_id, :id, :updated_at, :is_deleted, :document, :max_build_count
+    )
 """)
 
 
 async def store_record(
-    session: AsyncSession, claims: TokenClaims, upload: RecordUpload, max_build_count: int
+    engine: AsyncEngine, claims: TokenClaims, upload: RecordUpload, max_build_count: int
 ) -> str:
     """Store `upload` if it is later than the stored record, and return the later one's JSON."""
     user_id = claims.user_id
     record_class = BuildTombstone if upload.deleted else Build
     document = record_class.model_construct(**dict(upload), owner_id=user_id).model_dump_json()
 
-    connection = await session.connection()
-    revision = await connection.scalar(
-        INCREMENT_REVISION, {"user_id": user_id, "session_id": claims.session_id}
-    )
-    if revision is None:
-        raise await get_revocation_error(session, claims)
-    is_over_limit = await connection.scalar(
-        UPSERT_BUILD,
-        {
-            "user_id": user_id,
-            "id": upload.id,
-            "revision": revision,
-            "updated_at": datetime.fromisoformat(upload.updated_at),
-            "is_deleted": upload.deleted,
-            "document": document,
-            "max_build_count": max_build_count,
-            "channel": CHANNEL,
-            "event": LiveEvent(type="builds", user_id=user_id).model_dump_json(),
-        },
-    )
-    if is_over_limit is None:
-        return (await session.get_one(StoredBuild, (user_id, upload.id))).document
-    if is_over_limit:
+    parameters = {
+        "user_id": user_id,
+        "session_id": claims.session_id,
+        "id": upload.id,
+        "updated_at": datetime.fromisoformat(upload.updated_at),
+        "is_deleted": upload.deleted,
+        "document": document,
+        "max_build_count": max_build_count,
+        "channel": CHANNEL,
+        "event": LiveEvent(type="builds", user_id=user_id).model_dump_json(),
+    }
+    async with engine.connect() as connection:
+        await connection.execution_options(isolation_level="AUTOCOMMIT")
+        row = (await connection.execute(STORE_BUILD, parameters)).one()
+        if row.outcome == "revoked":
+            raise await get_revocation_error(connection, claims)
+    if row.outcome == "over_limit":
         message = f"An account can hold {max_build_count:,} builds. Delete one to sync this one."
         raise ApiError(409, "build_limit_reached", message)
-    await session.commit()
-    return document
+    return row.stored_document if row.outcome == "superseded" else document
 
 
 async def get_page(session: AsyncSession, user_id: UUID, since: int, page_size: int) -> str:

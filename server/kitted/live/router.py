@@ -27,7 +27,7 @@ class LiveConnection:
         self._state = websocket.app.state
         self._subscription = Subscription()
         self._claims: TokenClaims | None = None
-        self._acknowledged_claims: TokenClaims | None = None
+        self._is_acknowledged = False
 
     async def serve(self) -> None:
         self._state.live_hub.subscribe(self._subscription, None)
@@ -59,6 +59,7 @@ class LiveConnection:
                 raise WebSocketDisconnect
             message = AuthenticateMessage.model_validate_json(frame.get("text") or "")
             self._claims = decode_token(message.access_token, self._state.settings.jwt_secret)
+            self._is_acknowledged = False
             # Subscribing before the session check means that no revocation falls between the two.
             self._state.live_hub.subscribe(self._subscription, self._claims.user_id)
             self._subscription.add_event("sessions")
@@ -87,8 +88,9 @@ class LiveConnection:
     async def _verify_session(self, claims: TokenClaims) -> None:
         async with self._state.session_factory() as session:
             await check_session(session, claims)
-        if claims is not self._acknowledged_claims:
-            self._acknowledged_claims = claims
+        # Another token may have arrived during the check.
+        if claims == self._claims and not self._is_acknowledged:
+            self._is_acknowledged = True
             await self._websocket.send_json({"type": "authenticated"})
 
 

@@ -45,6 +45,7 @@ def test_token_of_deleted_account_gets_account_deleted(client, headers, call_rou
 
 
 def test_expired_token_is_rejected(client, headers, call_route, time_machine):
+    get_page(client, headers)
     time_machine.move_to(datetime.now(UTC) + timedelta(days=30, seconds=1))
 
     assert get_error(call_route(client, headers)) == INVALID_SESSION
