@@ -128,7 +128,11 @@ test('the attachment and the thread follow a save and survive a reload', async (
 test('a long thread returns to its newest message after a question', async ({ page }) => {
   await openAssistant(page);
   for (let index = 0; index < 8; index += 1) await askQuestion(page, `Question ${index}`);
-  await getThread(page).getByText('Question 0').scrollIntoViewIfNeeded();
+  await getThread(page).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -1000);
+    await expect(getThread(page).getByText('Question 0')).toBeInViewport({ timeout: 500 });
+  }).toPass();
 
   await stubNextResponse(page, { json: { text: 'Newest reply' } });
   await askQuestion(page, QUESTION);

@@ -63,8 +63,8 @@ export default function AssistantScreen({ navigation }) {
       return (
         <EmptyState
           icon="message-text"
-          title="Build a PC, then ask about it"
-          message="The assistant explains your parts, framerates and upgrades in plain English. It needs a build to talk about first."
+          title="Build a PC first"
+          message="Then the assistant can explain its parts, framerates and upgrades in plain English."
           actionLabel="Start building"
           onAction={() => navigation.navigate('BuildTab')}
         />
