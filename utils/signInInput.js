@@ -8,7 +8,7 @@ const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 export function validateEmail(text) {
   const email = text.trim();
   const isValid = email.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(email);
-  return { email, error: isValid ? null : 'Type your email address, like sam@example.com.' };
+  return { email, error: isValid ? null : 'Type your email address, like name@example.com.' };
 }
 
 /** Keeps the first `CODE_LENGTH` digits of typed or pasted text: "123 456" gives "123456". */

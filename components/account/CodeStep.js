@@ -63,6 +63,7 @@ export default function CodeStep({ email, sentAtMs, onResent, onChangeEmail }) {
       {/* No maxLength: it would cut a pasted "123 456" before the space is removed. */}
       <TextField
         label="Sign-in code"
+        placeholder={'–'.repeat(CODE_LENGTH)}
         hint="It works for 10 minutes. If it hasn’t arrived, check your junk folder."
         error={error}
         value={code}

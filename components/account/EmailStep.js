@@ -50,6 +50,8 @@ export default function EmailStep({ initialEmail, onContinue }) {
     >
       <TextField
         label="Email address"
+        icon="email-outline"
+        placeholder="name@example.com"
         error={error}
         value={text}
         autoFocus
@@ -64,7 +66,7 @@ export default function EmailStep({ initialEmail, onContinue }) {
       />
       <View style={layoutStyles.spreadRow}>
         <TextButton label="I already have a code" onPress={skipSending} />
-        <TextButton label="How we use it" onPress={() => navigation.navigate('Privacy')} />
+        <TextButton label="Privacy notice" onPress={() => navigation.navigate('Privacy')} />
       </View>
     </SignInFrame>
   );

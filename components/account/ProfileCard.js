@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useIsStacked } from '../../hooks/useLayoutDensity';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsCompact } from '../../hooks/useLayoutDensity';
 import { useSession } from '../../hooks/useSession';
 import { useSyncNow, useSyncStatus } from '../../hooks/useSync';
 import { layoutStyles } from '../../styles/layoutStyles';
@@ -20,19 +21,26 @@ export default function ProfileCard({ onSignIn }) {
   const { status, email } = useSession();
   const { isSyncing, errorCode, lastSyncedAt } = useSyncStatus();
   const syncNow = useSyncNow();
-  const isStacked = useIsStacked();
+  const isOnline = useIsOnline();
+  const isCompact = useIsCompact();
+
+  function handleSyncFailure(error) {
+    if (error.code === 'invalid_session') onSignIn();
+    // Online, the notice below shows the failure.
+    else if (!isOnline) displayToast('Connect to the internet, then sync again.', 'error');
+  }
 
   function startSync() {
     syncNow.mutate(undefined, {
       onSuccess: () => displayToast('Sync finished'),
-      onError: (error) => error.code === 'invalid_session' && onSignIn(),
+      onError: handleSyncFailure,
     });
   }
 
   return (
     <AccountCard>
       <View style={layoutStyles.row}>
-        {!isStacked && (
+        {!isCompact && (
           <View aria-hidden style={styles.avatar}>
             <Typography variant="figure">{[...email][0].toUpperCase()}</Typography>
           </View>
@@ -54,7 +62,13 @@ export default function ProfileCard({ onSignIn }) {
         </>
       ) : (
         <>
-          {errorCode && (
+          {!isOnline && (
+            <Notice
+              icon="wifi-off"
+              message="You’re offline. Your builds will sync when you reconnect."
+            />
+          )}
+          {isOnline && errorCode && (
             <Notice tone="error" message={`Sync failed. ${describeError(errorCode)}`} />
           )}
           <Button

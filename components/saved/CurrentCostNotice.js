@@ -4,16 +4,16 @@ import { formatPounds, formatPriceDifference } from '../../utils/formatMoney';
 import { formatList } from '../../utils/formatText';
 import Notice from '../ui/Notice';
 
-function describeCost({ totalPence, differencePence }) {
+function getCostNoticeProps({ totalPence, differencePence }) {
   const total = formatPounds(totalPence);
-  if (differencePence === 0) return `At our latest prices, these parts still cost ${total}.`;
-  return `At our latest prices, these parts cost ${total}: ${formatPriceDifference(differencePence)}.`;
-}
-
-function getTrendAppearance(differencePence) {
-  if (differencePence === 0) return { tone: 'link', icon: 'tag-check' };
-  if (differencePence < 0) return { tone: 'success', icon: 'trending-down' };
-  return { tone: 'warning', icon: 'trending-up' };
+  // Prices are shown in whole pounds, so a difference that rounds to zero is no change.
+  if (Math.round(Math.abs(differencePence) / 100) === 0) {
+    return { icon: 'tag-check', message: `At our latest prices, these parts still cost ${total}.` };
+  }
+  const message = `At our latest prices, these parts cost ${total}: ${formatPriceDifference(differencePence)} than when you saved.`;
+  return differencePence < 0
+    ? { tone: 'success', icon: 'trending-down', message }
+    : { tone: 'warning', icon: 'trending-up', message };
 }
 
 /** What a saved build's `parts` cost in the current catalogue, and which of them it has dropped. */
@@ -31,7 +31,7 @@ export default function CurrentCostNotice({ parts }) {
   const cost = getCurrentCost(catalogueIndex, parts);
   const unlistedNames = cost.unlistedCategories.map((category) => parts[category].name);
   if (unlistedNames.length === 0) {
-    return <Notice {...getTrendAppearance(cost.differencePence)} message={describeCost(cost)} />;
+    return <Notice {...getCostNoticeProps(cost)} />;
   }
   return (
     <Notice

@@ -29,7 +29,7 @@ export default function UploadOffer() {
   return (
     <Notice
       icon="cloud-upload"
-      message={`You saved ${builds} before signing in. Upload to your account, to see the same builds on every device?`}
+      message={`You saved ${builds} before signing in. Upload to your account to see the same builds on every device.`}
     >
       <TextButton label={`Upload ${builds}`} disabled={isBusy} onPress={acceptOffer} />
       <TextButton
