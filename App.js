@@ -5,7 +5,6 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -43,17 +42,15 @@ export default function App({ services }) {
   }
 
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ThemeProvider theme={paperTheme}>
-          <StatusBar style="light" />
-          <CenteredColumn>
-            <UpdatePrompt />
-            <CrashBoundary>{renderContent()}</CrashBoundary>
-            <ToastHost />
-          </CenteredColumn>
-        </ThemeProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <ThemeProvider theme={paperTheme}>
+        <StatusBar style="light" />
+        <CenteredColumn>
+          <UpdatePrompt />
+          <CrashBoundary>{renderContent()}</CrashBoundary>
+          <ToastHost />
+        </CenteredColumn>
+      </ThemeProvider>
+    </SafeAreaProvider>
   );
 }

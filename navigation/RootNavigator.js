@@ -1,10 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
+import { enableScreens } from 'react-native-screens';
 
 import TabBar from '../components/layout/TabBar';
 import { navigationTheme } from '../styles/libraryThemes';
 import BuildStack from './BuildStack';
 import { linking } from './linking';
+
+// Off by default on the web, where an inactive tab would then keep taking keyboard focus.
+enableScreens();
 
 const Tabs = createBottomTabNavigator();
 

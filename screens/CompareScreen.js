@@ -42,7 +42,7 @@ export default function CompareScreen({ navigation }) {
         ListHeaderComponent={
           <StepHeading
             title="What your money buys"
-            subtitle={`${describeChoices(input)}. The marks are 60, 120 and 240 fps.`}
+            subtitle={`${describeChoices(input)}\nThe bars are marked at 60, 120 and 240 fps.`}
           />
         }
         initialNumToRender={games.length > 5 ? 1 : options.length}

@@ -1,9 +1,11 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { randomUUID } from 'expo-crypto';
 
+import { sessionChanged } from './sessionSlice';
+
 /**
  * @typedef {object} Draft The build in progress.
- * @property {string} id Also the id of its chat thread, and of the build that saving creates.
+ * @property {string} id The id of its chat thread, which moves to the build that saving creates.
  * @property {import('../recommender/types').BuildInput} input
  * @property {number | null} budgetPence
  * @property {{id: string, name: string, updatedAt: string} | null} editOrigin The saved build being edited.
@@ -44,11 +46,17 @@ const draftSlice = createSlice({
       prepare: (fields) => ({ payload: { ...createDraft(), ...fields } }),
       reducer: (draft, { payload }) => ({ ...payload, budgetPence: draft.budgetPence }),
     },
-    // The saved build took the draft's id, so a later save creates another build.
+    // The chat thread moved to the saved build, so later changes start another.
     draftSaved: {
       prepare: (savedBuildId) => ({ payload: { savedBuildId, id: randomUUID() } }),
       reducer: (draft, { payload }) => ({ ...draft, ...payload, editOrigin: null }),
     },
+  },
+  extraReducers(builder) {
+    // The edited build belongs to the previous account after a sign-in or sign-out, but not expiry.
+    builder.addCase(sessionChanged, (draft, { payload: session }) => {
+      if (session === null || session.accessToken) draft.editOrigin = null;
+    });
   },
 });
 

@@ -1,15 +1,17 @@
 import { DarkTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 
 import { fontFamilies, palette } from './theme';
 
+// Paper's Babel plugin has no mapping for MD3DarkTheme, so importing it bundles all of Paper.
 export const paperTheme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
   fonts: configureFonts({
     config: { fontFamily: fontFamilies.regular, fontWeight: 'normal', letterSpacing: 0 },
   }),
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: palette.link,
     background: palette.background,
     surface: palette.card,
@@ -19,6 +21,7 @@ export const paperTheme = {
     secondaryContainer: palette.chip,
     onSecondaryContainer: palette.text,
     outline: palette.strongBorder,
+    surfaceDisabled: palette.border,
     error: palette.error,
   },
 };

@@ -60,6 +60,6 @@ export default function GameSearchBar({ onQueryChange, onAddGame }) {
 const styles = StyleSheet.create({
   bar: { gap: 10, marginTop: 12 },
   search: { justifyContent: 'center' },
-  contentBesideClear: { paddingRight: 40 },
+  contentBesideClear: { marginRight: 26 },
   clear: { position: 'absolute', right: 0 },
 });

@@ -59,6 +59,8 @@ const styles = StyleSheet.create({
   },
   segment: {
     borderWidth: 0,
+    // Paper squares the inner corners of a segment with each of these properties.
+    borderRadius: radii.button,
     borderTopLeftRadius: radii.button,
     borderTopRightRadius: radii.button,
     borderBottomLeftRadius: radii.button,

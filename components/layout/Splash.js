@@ -5,8 +5,12 @@ import BrandMark from '../artwork/BrandMark';
 /** Continues the launch image while the fonts and device storage load. */
 export default function Splash() {
   return (
-    <View accessible role="progressbar" aria-label="Starting Kitted" style={styles.splash}>
-      <BrandMark size={96} />
+    <View role="main" style={styles.splash}>
+      <View role="heading" aria-level={1}>
+        <View accessible role="progressbar" aria-label="Starting Kitted">
+          <BrandMark size={96} />
+        </View>
+      </View>
     </View>
   );
 }

@@ -28,7 +28,7 @@ export default function FramerateRow({ game, prediction, onPress }) {
   const provenance = [
     ESTIMATION_METHODS[estimationMethod].label,
     conditions.publisher,
-    frameCapFps && `The game is capped at ${frameCapFps} fps`,
+    frameCapFps && `Game caps at ${frameCapFps} fps`,
   ]
     .filter(Boolean)
     .join(' · ');
@@ -39,7 +39,7 @@ export default function FramerateRow({ game, prediction, onPress }) {
       onPress={onPress}
       style={styles.row}
     >
-      <ListRow {...rowProps} detail={settings}>
+      <ListRow {...rowProps} detail={provenance}>
         <Typography variant="figure">
           ~{fps}{' '}
           <Typography variant="label" tone="secondary">
@@ -50,7 +50,7 @@ export default function FramerateRow({ game, prediction, onPress }) {
       <View style={[layoutStyles.cardPadding, styles.evidence]}>
         <FramerateBar fps={fps} hasLabels />
         <Typography variant="caption" tone="tertiary">
-          {provenance}
+          {settings}
         </Typography>
       </View>
     </Touchable>

@@ -15,20 +15,20 @@ function describeSlowestGame(framerates, games) {
   const slowest = findMinBy(knownFramerates, ({ fps, fpsDifference }) =>
     fpsDifference ? fps : Number.MAX_SAFE_INTEGER,
   );
-  if (!slowest) return formatFps(null);
+  if (!slowest) return null;
   const change =
     slowest.fpsDifference === null ? '' : ` (${formatFpsDifference(slowest.fpsDifference)})`;
-  return `${findGameName(games, slowest.gameId)} ${formatFps(slowest.fps)}${change}`;
+  return `${findGameName(games, slowest.gameId)}\n${formatFps(slowest.fps)}${change}`;
 }
 
 /** @param {{neighbour: import('../../recommender/getNeighbouringTiers').NeighbouringTier}} props */
 export default function NeighbouringTierCard({ neighbour, games, onPress }) {
-  const { tier, difference } = neighbour;
+  const { tier, recommendation, difference } = neighbour;
   const headline = difference
     ? capitalise(formatPriceDifference(difference.priceDifferencePence))
     : 'Doesn’t fit';
   const detail = difference
-    ? describeSlowestGame(difference.framerates, games)
+    ? (describeSlowestGame(difference.framerates, games) ?? recommendation.parts.gpu.specs.gpuModel)
     : 'Needs another case';
 
   return (
@@ -42,9 +42,7 @@ export default function NeighbouringTierCard({ neighbour, games, onPress }) {
       <Typography variant="figure" tone={difference ? 'text' : 'tertiary'}>
         {headline}
       </Typography>
-      <Typography variant="caption" tone="secondary">
-        {detail}
-      </Typography>
+      <Typography tone="secondary">{detail}</Typography>
     </PressableCard>
   );
 }

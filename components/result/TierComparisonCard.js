@@ -97,10 +97,12 @@ export default function TierComparisonCard({ option, current, games, budgetPence
       {figures.map(({ gameId, gameName, fps, text }) => (
         <View key={gameId} style={styles.figure}>
           <View style={layoutStyles.spreadRow}>
-            <Typography variant="caption" style={layoutStyles.shrink}>
-              {gameName}
-            </Typography>
-            <Typography variant="label" tone={fps === null ? 'tertiary' : 'text'}>
+            <Typography style={layoutStyles.shrink}>{gameName}</Typography>
+            <Typography
+              variant={fps === null ? 'label' : 'section'}
+              tone={fps === null ? 'tertiary' : 'text'}
+              style={layoutStyles.shrink}
+            >
               {text}
             </Typography>
           </View>

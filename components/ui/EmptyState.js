@@ -32,10 +32,10 @@ export default function EmptyState({
       <Typography tone="secondary" style={layoutStyles.centeredText}>
         {message}
       </Typography>
+      {children}
       {actionLabel && (
         <Button label={actionLabel} isBusy={isBusy} onPress={onAction} style={styles.action} />
       )}
-      {children}
     </ScrollView>
   );
 }

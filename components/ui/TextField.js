@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
   // Below 16 points, Safari on iOS zooms the page when the field takes focus.
   input: { backgroundColor: palette.card, fontSize: 16, height: 50 },
   outline: { borderRadius: radii.button },
-  contentBesideIcon: { paddingLeft: 42 },
+  contentBesideIcon: { marginLeft: 26 },
   icon: { position: 'absolute', left: 14, pointerEvents: 'none' },
 });

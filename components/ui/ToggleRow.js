@@ -4,7 +4,7 @@ import { Switch } from 'react-native-paper';
 import { palette } from '../../styles/theme';
 import ListRow from './ListRow';
 
-const TRACK_COLORS = { true: palette.selection, false: palette.headerTop };
+const TRACK_COLORS = { true: palette.selection, false: palette.strongBorder };
 
 /** A row that is one switch, so that the whole row is its touch target. */
 export default function ToggleRow({ isOn, onChange, title, detail, ...rowProps }) {
