@@ -44,7 +44,7 @@ module.exports = defineConfig({
   reporter: 'list',
   projects: [
     { name: 'e2e', testDir: 'e2e' },
-    { name: 'screenshots', testDir: 'e2e/states' },
+    { name: 'screenshots', testDir: 'e2e/states', use: { deviceScaleFactor: 2 } },
     { name: 'benchmark', testDir: 'benchmarks', testMatch: '*.benchmark.js', timeout: 900_000 },
   ],
   use: {

@@ -1,6 +1,12 @@
 const { expect, test } = require('@playwright/test');
 
-const { getControl, getVisibleText, openResult, pressButton } = require('../support/buildFlow');
+const {
+  copyShareLink,
+  getControl,
+  getVisibleText,
+  openResult,
+  pressButton,
+} = require('../support/buildFlow');
 const { checkState } = require('../support/checkState');
 
 const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
@@ -70,17 +76,15 @@ test('a tier that does not fit the case', async ({ page }) => {
 
   await getControl(page, 'radio', 'Vanguard').click();
   await expect(page).toHaveURL('/case');
+  await checkState(page, 'case-pick-another');
   await page.goto('/result');
   await expect(getHeading(page, 'Pick another case')).toBeVisible();
   await checkState(page, 'result-pick-another-case');
 });
 
-test('shared links', async ({ page, context }) => {
-  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+test('shared links', async ({ page }) => {
   await openResult(page);
-  await pressButton(page, 'Share');
-  await getControl(page, 'button', 'Copy link').click();
-  const url = await page.evaluate(() => navigator.clipboard.readText());
+  const url = await copyShareLink(page);
 
   await page.goto(url);
   await expect(page.getByRole('button', { name: 'Make it mine' })).toBeVisible();

@@ -72,10 +72,20 @@ async function saveBuild(page, name) {
   await expect(page.getByRole('button', { name: 'View saved' })).toBeVisible();
 }
 
+/** Returns the link that Result's share dialog copies. */
+async function copyShareLink(page) {
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await pressButton(page, 'Share');
+  await getControl(page, 'button', 'Copy link').click();
+  await expect(getVisibleText(page, 'Link copied')).toBeVisible();
+  return page.evaluate(() => navigator.clipboard.readText());
+}
+
 module.exports = {
   answerTargets,
   continueToCase,
   continueToResult,
+  copyShareLink,
   getControl,
   getVisibleText,
   openResult,
