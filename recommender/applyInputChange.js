@@ -4,7 +4,7 @@ import { resolveTier } from './resolveTier.js';
 
 /**
  * Merges `inputChange` into `input`. Integrated graphics turns off when the resolution, the tier
- * choice or the resolved tier changes.
+ * choice or the resolved tier changes, unless `inputChange` itself turns it on.
  *
  * @param {CatalogueIndex} catalogueIndex
  * @param {BuildInput} input
@@ -17,5 +17,5 @@ export function applyInputChange(catalogueIndex, input, inputChange) {
     nextInput.resolution === input.resolution &&
     nextInput.tierChoice === input.tierChoice &&
     resolveTier(catalogueIndex, nextInput) === resolveTier(catalogueIndex, input);
-  return hasSameTarget ? nextInput : { ...nextInput, igpuMode: false };
+  return hasSameTarget ? nextInput : { ...nextInput, igpuMode: inputChange.igpuMode ?? false };
 }

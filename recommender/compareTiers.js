@@ -14,8 +14,20 @@ import { resolveTier } from './resolveTier.js';
  */
 
 /**
+ * Returns `input` for `tier`. Only the current tier keeps integrated graphics, because changing
+ * tier turns it off.
+ *
+ * @param {CatalogueIndex} catalogueIndex
+ * @param {BuildInput} input
+ * @param {Tier} tier
+ */
+export function getTierInput(catalogueIndex, input, tier) {
+  if (tier === resolveTier(catalogueIndex, input)) return input;
+  return applyInputChange(catalogueIndex, input, { tierChoice: tier });
+}
+
+/**
  * Recommends a build in each of the five tiers for the same games, resolution, storage and case.
- * Only the current tier keeps integrated graphics, because changing tier turns it off.
  *
  * @param {CatalogueIndex} catalogueIndex
  * @param {BuildInput} input
@@ -23,11 +35,9 @@ import { resolveTier } from './resolveTier.js';
  */
 export function compareTiers(catalogueIndex, input) {
   const currentTier = resolveTier(catalogueIndex, input);
-  return TIERS.map((tier) => {
-    const isCurrent = tier === currentTier;
-    const tierInput = isCurrent
-      ? input
-      : applyInputChange(catalogueIndex, input, { tierChoice: tier });
-    return { tier, isCurrent, recommendation: recommendBuild(catalogueIndex, tierInput) };
-  });
+  return TIERS.map((tier) => ({
+    tier,
+    isCurrent: tier === currentTier,
+    recommendation: recommendBuild(catalogueIndex, getTierInput(catalogueIndex, input, tier)),
+  }));
 }

@@ -1,7 +1,8 @@
 /** @import { Part, Prediction, Resolution } from './types.js' */
-import { findMinBy } from './collections.js';
 
 const MIN_CASE_FAN_COUNT = 2;
+// A few frames more than a monitor shows do not justify the next, dearer rate.
+const MIN_SHOWN_FRAME_SHARE = 0.9;
 
 // The rates at which monitors of each resolution are commonly sold.
 const REFRESH_RATES_HZ = {
@@ -14,12 +15,12 @@ const REFRESH_RATES_HZ = {
  * @typedef {object} MonitorSuggestion The last three values are `null` when no game has data.
  * @property {Resolution} resolution
  * @property {number | null} refreshRateHz
- * @property {string | null} gameId The fastest game, which decides the refresh rate.
+ * @property {string | null} gameId The median game, which decides the refresh rate.
  * @property {number | null} fps That game's framerate.
  */
 
 /**
- * Suggests the highest common refresh rate that the fastest game reaches, and at least 60 Hz.
+ * Suggests the lowest common refresh rate that shows nearly every frame of the median game.
  *
  * @param {Resolution} resolution
  * @param {Prediction[]} predictions
@@ -27,11 +28,14 @@ const REFRESH_RATES_HZ = {
  */
 export function suggestMonitor(resolution, predictions) {
   const known = predictions.filter((prediction) => prediction.fps !== null);
-  const fastest = findMinBy(known, (prediction) => -prediction.fps);
-  if (!fastest) return { resolution, refreshRateHz: null, gameId: null, fps: null };
+  const median = known.sort((first, second) => first.fps - second.fps)[
+    Math.floor(known.length / 2)
+  ];
+  if (!median) return { resolution, refreshRateHz: null, gameId: null, fps: null };
   const ratesHz = REFRESH_RATES_HZ[resolution];
-  const refreshRateHz = ratesHz.filter((rateHz) => rateHz <= fastest.fps).pop() ?? ratesHz[0];
-  return { resolution, refreshRateHz, gameId: fastest.gameId, fps: fastest.fps };
+  const refreshRateHz =
+    ratesHz.find((rateHz) => rateHz >= median.fps * MIN_SHOWN_FRAME_SHARE) ?? ratesHz.at(-1);
+  return { resolution, refreshRateHz, gameId: median.gameId, fps: median.fps };
 }
 
 /**

@@ -3,6 +3,7 @@
 import { findMinBy } from './collections.js';
 import { compareTiers } from './compareTiers.js';
 import { RESOLUTIONS } from './constants.js';
+import { isWithinBudget } from './prices.js';
 import { recommendBuild } from './recommendBuild.js';
 
 export const SMOOTH_FPS = 60;
@@ -15,13 +16,15 @@ export const HIGH_REFRESH_FPS = 120;
  * | igpu_may_be_slow | The game's lower bound is under 60 fps                  | igpuMode, or `null`    |
  * | cheaper_tier     | A cheaper tier runs every game at 120 fps or at its cap | tierChoice             |
  * | over_budget      | The dearest tier within the budget                      | tierChoice             |
+ * | igpu_in_budget   | Only integrated graphics is within the budget           | tierChoice, igpuMode   |
+ * | cheapest_tier    | Nothing is within the budget; the cheapest tier         | tierChoice             |
  * | faster_tier      | The cheapest tier that reaches 60 fps                   | tierChoice             |
  * | lower_resolution | The same PC reaches 60 fps at a lower resolution        | resolution, tierChoice |
  * | lower_settings   | Nothing within the budget reaches 60 fps                | `null`                 |
  *
  * @typedef {object} Advice
  * @property {string} code
- * @property {string | null} gameId The game concerned. For `cheaper_tier` and `over_budget` it is
+ * @property {string | null} gameId The game concerned. For advice about price it is
  *   the slowest game of the suggested build, and `null` when no game has data.
  * @property {AdviceNumbers} numbers
  * @property {Partial<BuildInput> | null} inputChange The action; pass it to `applyInputChange`.
@@ -129,6 +132,17 @@ function getBudgetAdvice(current, affordableOptions) {
   );
 }
 
+/** Returns the way closest to a budget that no tier meets, or null if the build already is. */
+function getUnmetBudgetAdvice(catalogueIndex, input, current, cheapestOption, budgetPence) {
+  const igpuOption = createOption(catalogueIndex, input, { tierChoice: 'scout', igpuMode: true });
+  if (igpuOption && isWithinBudget(igpuOption.build.totalPence, budgetPence)) {
+    return createAdvice('igpu_in_budget', findSlowestGameId(igpuOption.build), current, igpuOption);
+  }
+  if (!cheapestOption || cheapestOption.build.totalPence >= current.totalPence) return null;
+  const gameId = findSlowestGameId(cheapestOption.build);
+  return createAdvice('cheapest_tier', gameId, current, cheapestOption);
+}
+
 /**
  * Returns the one most useful piece of advice for the recommended build.
  *
@@ -142,11 +156,15 @@ export function getAdvice(catalogueIndex, input, budgetPence) {
   if (current.status !== 'ok') return null;
   if (current.parts.gpu === null) return getIgpuAdvice(catalogueIndex, input, current);
 
-  const limitPence = budgetPence ?? Infinity;
+  const isAffordable = (build) => isWithinBudget(build.totalPence, budgetPence ?? Infinity);
   const tierOptions = getTierOptions(catalogueIndex, input);
-  const affordableOptions = tierOptions.filter(({ build }) => build.totalPence <= limitPence);
-  if (current.totalPence > limitPence && affordableOptions.length > 0) {
-    return getBudgetAdvice(current, affordableOptions);
+  const affordableOptions = tierOptions.filter(({ build }) => isAffordable(build));
+  if (!isAffordable(current)) {
+    const advice =
+      affordableOptions.length > 0
+        ? getBudgetAdvice(current, affordableOptions)
+        : getUnmetBudgetAdvice(catalogueIndex, input, current, tierOptions[0], budgetPence);
+    if (advice) return advice;
   }
   if (reachesTarget(current, current, SMOOTH_FPS)) return getSavingAdvice(current, tierOptions);
 
@@ -158,7 +176,9 @@ export function getAdvice(catalogueIndex, input, budgetPence) {
   // Without a budget that allows more, a remedy that costs nothing comes before a dearer PC.
   const isTierPreferred =
     tierOption &&
-    (!resolutionOption || tierOption.build.totalPence <= (budgetPence ?? current.totalPence));
+    (!resolutionOption ||
+      budgetPence !== null ||
+      tierOption.build.totalPence <= current.totalPence);
   if (isTierPreferred) return createAdvice('faster_tier', gameId, current, tierOption);
   if (resolutionOption) return createAdvice('lower_resolution', gameId, current, resolutionOption);
   return createAdvice('lower_settings', gameId, current, null);

@@ -62,3 +62,15 @@ export function getCurrentCost(catalogueIndex, savedParts) {
     currentParts,
   };
 }
+
+/**
+ * Whether a total is within a budget; false without one. A total that is displayed as the budget,
+ * such as £2,201.36 against £2,201, is within it.
+ *
+ * @param {number} totalPence
+ * @param {number | null} budgetPence
+ */
+export function isWithinBudget(totalPence, budgetPence) {
+  const displayedPence = Math.round(totalPence / 100) * 100;
+  return budgetPence !== null && Math.min(totalPence, displayedPence) <= budgetPence;
+}

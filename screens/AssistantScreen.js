@@ -7,7 +7,6 @@ import ScreenFrame from '../components/layout/ScreenFrame';
 import EmptyState from '../components/ui/EmptyState';
 import Notice from '../components/ui/Notice';
 import Skeleton from '../components/ui/Skeleton';
-import { DEVICE_WRITE_FAILURE } from '../constants/notices';
 import { useAttachedBuild } from '../hooks/useAttachedBuild';
 import { useChatMessages, useRetryMessage, useSendMessage } from '../hooks/useChat';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
@@ -15,10 +14,10 @@ import { useIsOnline } from '../hooks/useIsOnline';
 import { useIsCompact } from '../hooks/useLayoutDensity';
 import { GUTTER, palette } from '../styles/theme';
 import { createBuildSummary } from '../utils/createBuildSummary';
-import { displayToast } from '../utils/displayToast';
+import { displayWriteFailure } from '../utils/displayWriteFailure';
 import { suggestQuestions } from '../utils/suggestQuestions';
 
-const WRITE_OPTIONS = { onError: () => displayToast(DEVICE_WRITE_FAILURE, 'error') };
+const WRITE_OPTIONS = { onError: displayWriteFailure };
 
 export default function AssistantScreen({ navigation }) {
   const { options, attachment, build, hasNoBuilds, failedQuery, attachBuild } = useAttachedBuild();

@@ -1,4 +1,4 @@
-import { startTransition, useMemo, useState } from 'react';
+import { startTransition, useMemo, useRef, useState } from 'react';
 
 import AddGameDialog from '../components/build/AddGameDialog';
 import GameGrid from '../components/build/GameGrid';
@@ -19,6 +19,7 @@ export default function GamesScreen({ navigation }) {
   const customGames = useCustomGames();
   const { setGameSelected } = useDraftActions();
   const [query, setQuery] = useState('');
+  const searchBarRef = useRef(null);
   const [isAdding, setIsAdding] = useState(false);
 
   const games = useMemo(
@@ -27,6 +28,12 @@ export default function GamesScreen({ navigation }) {
   );
   const matches = useMemo(() => searchGames(games, query), [games, query]);
   const selectGame = (game) => setGameSelected(game.id, true);
+
+  // The new game may not match the search, which would hide its tile.
+  function selectAddedGame(game) {
+    selectGame(game);
+    searchBarRef.current.clearText();
+  }
 
   return (
     <StepFrame
@@ -42,6 +49,7 @@ export default function GamesScreen({ navigation }) {
               subtitle="Pick your games. We’ll pick the parts."
             />
             <GameSearchBar
+              ref={searchBarRef}
               onQueryChange={(text) => startTransition(() => setQuery(text.trim()))}
               onAddGame={() => setIsAdding(true)}
             />
@@ -52,7 +60,7 @@ export default function GamesScreen({ navigation }) {
           <EmptyState
             artwork={false}
             title="No match"
-            message="We don’t list that game yet. You can still add it to your build."
+            message="Check the spelling. If we don’t list it, you can still add it to your build."
             actionLabel={`Add “${query}”`}
             onAction={() => setIsAdding(true)}
           >
@@ -64,7 +72,7 @@ export default function GamesScreen({ navigation }) {
         <AddGameDialog
           games={games}
           initialName={query}
-          onSelect={selectGame}
+          onSelect={selectAddedGame}
           onClose={() => setIsAdding(false)}
         />
       )}

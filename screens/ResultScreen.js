@@ -33,13 +33,15 @@ export default function ResultScreen({ navigation }) {
   }, [input]);
 
   if (!build) {
+    const casePart = catalogueIndex.partsById.get(input.caseId);
+    const subject = casePart ? `The ${casePart.name} won’t work for this build. ` : '';
     return (
       <ScreenFrame title="Your PC" onBack={navigation.goBack}>
         <EmptyState
           icon="desktop-tower"
           iconColor={palette.warning}
           title="Pick another case"
-          message={describeFailureReasons(failureReasons)}
+          message={subject + describeFailureReasons(failureReasons)}
           actionLabel="See cases"
           onAction={changeCase}
         />

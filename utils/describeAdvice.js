@@ -13,7 +13,7 @@ const ADVICE = {
   }),
   igpu_may_be_slow: ({ gameName, fps }) => ({
     tone: 'warning',
-    message: `We can only promise ${fps} in ${gameName} on integrated graphics, which is under the ${SMOOTH_FPS} that feels smooth.`,
+    message: `Our only figure for ${gameName} on integrated graphics is ${fps}, under the ${SMOOTH_FPS} that feels smooth.`,
     actionLabel: ADD_GRAPHICS_CARD,
   }),
   cheaper_tier: ({ tierName, difference, hasCappedGame }) => ({
@@ -21,9 +21,19 @@ const ADVICE = {
     message: `${tierName} does the job for ${difference}: it runs all your games at ${HIGH_REFRESH_FPS} fps or more${hasCappedGame ? ', or at their built-in limit' : ''}.`,
     actionLabel: `Switch to ${tierName}`,
   }),
-  over_budget: ({ tierName, newTotal, newFramerates }) => ({
+  over_budget: ({ tierName, newTotal, outlook }) => ({
     tone: 'warning',
-    message: `${tierName} is the best tier within your budget, at ${newTotal}${newFramerates ? `: ${newFramerates}` : ''}.`,
+    message: `${tierName} is the best tier within your budget, at ${newTotal}${outlook}.`,
+    actionLabel: `Switch to ${tierName}`,
+  }),
+  igpu_in_budget: ({ newTotal }) => ({
+    tone: 'warning',
+    message: `Only a PC without a graphics card is within your budget: it costs ${newTotal} and suits esports games on low settings.`,
+    actionLabel: 'Use integrated graphics',
+  }),
+  cheapest_tier: ({ tierName, newTotal, outlook }) => ({
+    tone: 'warning',
+    message: `No tier is within your budget; the cheapest is ${tierName}, at ${newTotal}${outlook}.`,
     actionLabel: `Switch to ${tierName}`,
   }),
   faster_tier: ({ gameName, fps, newFps, tierName, difference }) => ({
@@ -42,6 +52,17 @@ const ADVICE = {
   }),
 };
 
+/** The end of a sentence that suggests a cheaper build: its framerates, and a remedy if they are low. */
+function describeOutlook(predictions, { games, input }) {
+  const framerates = summariseFramerates(predictions, games, input.resolution);
+  if (!framerates) return '';
+  const isSlow = predictions.some(
+    ({ fps, frameCapFps }) => fps && fps < SMOOTH_FPS && !frameCapFps,
+  );
+  const remedy = `, so you’d lower the settings or resolution to reach a smooth ${SMOOTH_FPS}`;
+  return `: ${framerates}${isSlow ? remedy : ''}`;
+}
+
 /**
  * Turns advice into one sentence and the label of its action.
  *
@@ -56,7 +77,7 @@ export function describeAdvice({ code, gameId, numbers, inputChange }, build, ne
     fps: formatFps(numbers.fps),
     newFps: formatFps(numbers.newFps),
     newTotal: formatPounds(numbers.newTotalPence),
-    newFramerates: summariseFramerates(newPredictions, build.games, build.input.resolution),
+    outlook: describeOutlook(newPredictions, build),
     newResolution: inputChange?.resolution,
     tierName: TIER_APPEARANCE[inputChange?.tierChoice]?.name,
     difference: formatPriceDifference(numbers.priceDifferencePence),

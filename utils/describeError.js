@@ -1,5 +1,5 @@
 import { DEVICE_WRITE_FAILURE } from '../constants/notices';
-import { formatCount } from './formatText';
+import { formatDuration } from './formatText';
 
 const SERVER_FAILURE = 'Something went wrong at our end. Try again in a few minutes.';
 
@@ -11,12 +11,6 @@ const ERROR_MESSAGES = {
   invalid_request: 'We couldn’t accept that. Check it for typing mistakes, then try again.',
   mail_unavailable: 'We couldn’t send the email. Check the address, then try again shortly.',
 };
-
-function formatDuration(seconds) {
-  const minutes = Math.ceil(seconds / 60);
-  if (minutes <= 90) return formatCount(minutes, 'minute');
-  return formatCount(Math.ceil(minutes / 60), 'hour');
-}
 
 /**
  * Explains a failed sign-in, sync or account request, with what to do next.

@@ -2,16 +2,21 @@ import { getMissingFanCount, suggestMonitor } from '../recommender/extras';
 import { findGameName, formatFps } from './describeFramerate';
 import { formatCount } from './formatText';
 
+// Televisions that refresh faster than this, or that are not 4K, are rare.
+const MAX_TV_REFRESH_RATE_HZ = 120;
+
 function describeMonitor({ input, predictions, games }) {
   const { resolution, refreshRateHz, gameId, fps } = suggestMonitor(input.resolution, predictions);
+  const isTvSuitable = resolution === '4K' && refreshRateHz <= MAX_TV_REFRESH_RATE_HZ;
+  const screen = isTvSuitable ? 'monitor or TV' : 'monitor';
   if (refreshRateHz === null) {
     return {
-      title: `A ${resolution} monitor or TV`,
+      title: `A ${resolution} ${screen}`,
       detail: 'Without framerates for your games, we can’t suggest a refresh rate.',
     };
   }
   return {
-    title: `A ${resolution} ${refreshRateHz} Hz monitor or TV`,
+    title: `A ${resolution} ${refreshRateHz} Hz ${screen}`,
     detail: `Hz is how many frames a screen shows each second. ${findGameName(games, gameId)} reaches ${formatFps(fps)}.`,
   };
 }
@@ -30,7 +35,7 @@ export function listExtras(build) {
     { icon: 'keyboard', title: 'Keyboard and mouse', detail: 'Any USB pair will get you started.' },
     missingFanCount > 0 && {
       icon: 'fan',
-      title: formatCount(missingFanCount, 'case fan'),
+      title: formatCount(missingFanCount, 'extra case fan'),
       detail: `This case comes with ${casePart.specs.fanCount || 'none'}. Its manual shows which sizes fit.`,
     },
     {

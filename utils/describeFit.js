@@ -61,5 +61,5 @@ export function describeGpuSwap({ reasons, priceDifferencePence }, selectedGpu) 
 /** Lists what the compatibility checks have no data for. */
 export function describeUnchecked(codes) {
   const items = formatList(codes.map((code) => UNCHECKED_ITEMS[code]));
-  return `Not checked: ${items}. The makers’ product pages list these.`;
+  return `Not checked: ${items}. The makers’ product pages list these, and the seller can confirm that the board’s BIOS (its built-in software) supports your processor.`;
 }

@@ -29,10 +29,14 @@ export function formatFps(fps) {
   return fps === null ? NO_BENCHMARK_DATA : `~${fps} fps`;
 }
 
-/** Describes the stated settings behind a framerate: "Ultra, no upscaling, ray tracing on". */
+/** Describes the stated settings behind a framerate: "Ultra settings, no upscaling, ray tracing on". */
 export function describeSettings({ preset, upscaling, rayTracing }) {
   const upscalingText = upscaling === 'off' ? 'no upscaling' : `${upscaling} upscaling`;
-  return [preset, upscaling && upscalingText, rayTracing && `ray tracing ${rayTracing}`]
+  return [
+    `${preset} settings`,
+    upscaling && upscalingText,
+    rayTracing && `ray tracing ${rayTracing}`,
+  ]
     .filter(Boolean)
     .join(', ');
 }

@@ -1,8 +1,5 @@
 import { DEVICE_WRITE_FAILURE } from '../constants/notices';
-import { formatCount } from './formatText';
-
-const SECONDS_PER_MINUTE = 60;
-const MINUTES_PER_HOUR = 60;
+import { formatDuration } from './formatText';
 
 const GENERAL_FAILURE = 'The assistant couldn’t answer just now. Try again in a moment.';
 const FAILURES_BY_CODE = {
@@ -17,13 +14,8 @@ const FAILURES_BY_CODE = {
 function describeRetryDelay({ createdAt, retryAfterSeconds }, nowMs) {
   if (retryAfterSeconds === null) return 'Try again later.';
   const elapsedSeconds = Math.max(0, nowMs - Date.parse(createdAt)) / 1000;
-  const minutes = Math.ceil((retryAfterSeconds - elapsedSeconds) / SECONDS_PER_MINUTE);
-  if (minutes <= 0) return 'You can try again now.';
-  const delay =
-    minutes <= MINUTES_PER_HOUR
-      ? formatCount(minutes, 'minute')
-      : formatCount(Math.round(minutes / MINUTES_PER_HOUR), 'hour');
-  return `Try again in about ${delay}.`;
+  if (elapsedSeconds >= retryAfterSeconds) return 'You can try again now.';
+  return `Try again in about ${formatDuration(retryAfterSeconds - elapsedSeconds)}.`;
 }
 
 /**

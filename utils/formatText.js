@@ -13,3 +13,10 @@ export function formatList(items, conjunction = 'and') {
 export function capitalise(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Formats a wait, rounded up to minutes or, past 90 minutes, to hours. */
+export function formatDuration(seconds) {
+  const minutes = Math.ceil(seconds / 60);
+  if (minutes <= 90) return formatCount(minutes, 'minute');
+  return formatCount(Math.ceil(minutes / 60), 'hour');
+}

@@ -1,5 +1,7 @@
 import { createBuildContent } from '../recommender/createBuildContent';
 import { estimateBuild } from '../recommender/estimateBuild';
+import { getAdvice } from '../recommender/getAdvice';
+import { describeAdvice } from './describeAdvice';
 import { formatList } from './formatText';
 import { decodeShareParams } from './shareLink';
 
@@ -33,6 +35,9 @@ export function openSharedBuild(catalogueIndex, routeParams) {
     return { failure: { title: 'We can’t rebuild this PC', message } };
   }
 
+  const games = customGames.map((game) => ({ ...game, isCustom: true }));
+  const build = createBuildContent(catalogueIndex, input, estimate, games);
+  const igpuAdvice = input.igpuMode && getAdvice(catalogueIndex, build.input, null);
   const replacementCase = `so we used the ${estimate.parts.case.name}.`;
   const warnings = [
     removedGameIds.length > 0 && `${removedGames}, so this build leaves that out.`,
@@ -40,7 +45,7 @@ export function openSharedBuild(catalogueIndex, routeParams) {
     input.caseId &&
       input.caseId !== estimate.partIds.case &&
       `Today’s parts don’t fit the ${catalogueIndex.partsById.get(input.caseId).name}, ${replacementCase}`,
+    igpuAdvice && describeAdvice(igpuAdvice, build, build.predictions).message,
   ].filter(Boolean);
-  const games = customGames.map((game) => ({ ...game, isCustom: true }));
-  return { build: createBuildContent(catalogueIndex, input, estimate, games), warnings };
+  return { build, warnings };
 }

@@ -1,4 +1,4 @@
-/** @typedef {{name: string, aliases?: string[]}} SearchableGame */
+/** @typedef {{name: string, aliases?: string[], genre?: string}} SearchableGame */
 
 const ROMAN_NUMERALS = 'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii xix xx';
 const NUMBER_BY_NUMERAL = new Map(
@@ -6,6 +6,7 @@ const NUMBER_BY_NUMERAL = new Map(
 );
 
 const MIN_SUBSTRING_LENGTH = 4;
+const MIN_GENRE_QUERY_LENGTH = 3;
 const MIN_LENGTH_FOR_ONE_TYPO = 5;
 const MIN_LENGTH_FOR_TWO_TYPOS = 9;
 const MAX_SIMILAR_COUNT = 3;
@@ -37,6 +38,7 @@ function createEntry(game) {
   const tokens = tokenLists.flat();
   return {
     game,
+    genre: tokenize(game.genre ?? '').join(''),
     nameSpellings: getSpellings(tokenLists[0]),
     spellings: tokenLists.flatMap(getSpellings),
     // The spaces let one `includes` test for a whole word or for the start of one.
@@ -65,6 +67,7 @@ function createMatchers(tokens) {
           ? spelling.includes(query)
           : spelling.startsWith(query),
       ),
+    ({ genre }) => query.length >= MIN_GENRE_QUERY_LENGTH && genre.startsWith(query),
   ];
 }
 
@@ -79,7 +82,7 @@ function sortByRank(games, getRank) {
 }
 
 /**
- * Finds games by name or alias, best match first. A blank query returns every game.
+ * Finds games by name, alias or genre, best match first. A blank query returns every game.
  *
  * @template {SearchableGame} T
  * @param {T[]} games Indexed once per array, so pass the same array on each keystroke.

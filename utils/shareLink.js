@@ -45,7 +45,11 @@ const paramsSchema = v.object({
   case: v.optional(textSchema),
   stream: flagSchema,
   igpu: flagSchema,
-  check: textSchema,
+  // A link at the end of a sentence is often opened with its punctuation.
+  check: v.pipe(
+    textSchema,
+    v.transform((check) => check.replace(/[.,!?)]+$/, '')),
+  ),
   ...Object.fromEntries(CUSTOM_KEYS.map((key) => [key, v.optional(gameNameSchema)])),
 });
 

@@ -31,7 +31,7 @@ export default function BudgetField() {
     <TextField
       label="Budget (optional)"
       isLabelHidden
-      icon="currency-gbp"
+      icon="wallet"
       placeholder="Budget (optional)"
       value={text}
       error={isEditing ? null : ERRORS[parseBudget(text).status]}

@@ -19,6 +19,13 @@ function getNotes({ status, failureReasons, gpuSwap, parts }) {
   return gpuSwap ? [describeGpuSwap(gpuSwap, parts.gpu)] : [];
 }
 
+function getBadge({ status, gpuSwap }) {
+  if (status !== 'ok')
+    return { label: 'Doesn’t fit', icon: 'close-circle', color: palette.secondary };
+  if (gpuSwap) return { label: 'Fits with a swap', icon: 'check-circle', color: palette.warning };
+  return { label: 'Fits', icon: 'check-circle', color: palette.success };
+}
+
 /** @param {{option: import('../../recommender/getCaseOptions').CaseOption}} props */
 function CaseCard({ option, games, resolution, isSelected, onChange }) {
   const { casePart, recommendation, alternative } = option;
@@ -28,12 +35,16 @@ function CaseCard({ option, games, resolution, isSelected, onChange }) {
   const notes = getNotes(recommendation);
   const size = describeCaseSize(casePart.specs);
   const price = formatPounds(casePart.pricePence);
-  const fitLabel = doesFit ? 'Fits' : 'Doesn’t fit';
+  const badge = getBadge(recommendation);
+  // A case can change other parts too, so its own price does not tell what it adds.
+  const summary = doesFit
+    ? `PC total ${formatPounds(recommendation.totalPence)}`
+    : 'Even with this tier’s smallest parts:';
 
   return (
     <View>
       <PressableCard
-        aria-label={[casePart.name, size, price, fitLabel, ...notes].join(', ')}
+        aria-label={[casePart.name, size, price, badge.label, summary, ...notes].join(', ')}
         isSelected={isSelected && doesFit}
         disabled={!doesFit}
         onPress={() => onChange({ caseId: casePart.id })}
@@ -58,13 +69,12 @@ function CaseCard({ option, games, resolution, isSelected, onChange }) {
               {price}
             </Typography>
             <View>
-              <Badge
-                label={fitLabel}
-                icon={doesFit ? 'check-circle' : 'close-circle'}
-                color={doesFit ? palette.success : palette.secondary}
-              />
+              <Badge {...badge} />
             </View>
           </View>
+          <Typography variant="caption" tone="secondary">
+            {summary}
+          </Typography>
           {notes.map((note) => (
             <View key={note} style={styles.note}>
               <Icon

@@ -1,12 +1,12 @@
 import { useCallback } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { DEVICE_WRITE_FAILURE } from '../../constants/notices';
 import { useRemoveCustomGame } from '../../hooks/useCustomGames';
 import { useDraftActions } from '../../hooks/useDraft';
 import { useIsStacked } from '../../hooks/useLayoutDensity';
 import { GUTTER } from '../../styles/theme';
 import { displayToast } from '../../utils/displayToast';
+import { displayWriteFailure } from '../../utils/displayWriteFailure';
 import GameTile, { TILE_MARGIN } from './GameTile';
 
 export default function GameGrid({ games, header, emptyState }) {
@@ -18,7 +18,7 @@ export default function GameGrid({ games, header, emptyState }) {
     (game) =>
       removeCustomGame(game.id, {
         onSuccess: () => displayToast(`Deleted ${game.name}`),
-        onError: () => displayToast(DEVICE_WRITE_FAILURE, 'error'),
+        onError: displayWriteFailure,
       }),
     [removeCustomGame],
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsCompact } from '../../hooks/useLayoutDensity';
@@ -10,7 +10,7 @@ import IconButton from '../ui/IconButton';
 import TextField from '../ui/TextField';
 
 /** Holds the typed text itself, so that a keystroke paints before the grid is filtered. */
-export default function GameSearchBar({ onQueryChange, onAddGame }) {
+export default function GameSearchBar({ onQueryChange, onAddGame, ref }) {
   const [text, setText] = useState('');
   const isCompact = useIsCompact();
 
@@ -18,6 +18,8 @@ export default function GameSearchBar({ onQueryChange, onAddGame }) {
     setText(nextText);
     onQueryChange(nextText);
   }
+
+  useImperativeHandle(ref, () => ({ clearText: () => changeText('') }));
 
   return (
     <View style={[layoutStyles.row, styles.bar]}>

@@ -45,7 +45,9 @@ function GameTile({ game, columnCount, onSelectedChange, onRemove }) {
           {isSelected && <Icon name="check-bold" size={15} color={palette.buttonEnd} />}
         </View>
         <View>
-          <Typography variant="row">{game.name}</Typography>
+          <Typography variant="row" numberOfLines={3}>
+            {game.name}
+          </Typography>
           <Typography variant="caption" tone="secondary">
             {caption}
           </Typography>

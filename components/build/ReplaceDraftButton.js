@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
-import { DEVICE_WRITE_FAILURE } from '../../constants/notices';
 import { useDraftSelector } from '../../hooks/useDraft';
 import { useDraftSavedBuildId } from '../../hooks/useDraftSavedBuildId';
 import { useReplaceDraft } from '../../hooks/useReplaceDraft';
 import { selectGames } from '../../store/draftSelectors';
-import { displayToast } from '../../utils/displayToast';
+import { displayWriteFailure } from '../../utils/displayWriteFailure';
 import { formatCount } from '../../utils/formatText';
 import Button from '../ui/Button';
 import ConfirmDialog from '../ui/ConfirmDialog';
@@ -19,9 +18,7 @@ export default function ReplaceDraftButton({ replacement, ...buttonProps }) {
 
   function confirmReplacement() {
     setIsConfirming(false);
-    replaceDraft.mutate(replacement, {
-      onError: () => displayToast(DEVICE_WRITE_FAILURE, 'error'),
-    });
+    replaceDraft.mutate(replacement, { onError: displayWriteFailure });
   }
 
   return (

@@ -14,7 +14,7 @@ function describeStreaming(catalogueIndex, input) {
   const [off, on] = estimateOffAndOn(catalogueIndex, input, 'streaming');
   if (!off || !on || off.tier === on.tier) return 'On Twitch or YouTube. Takes 10% off framerates';
   const difference = formatPriceDifference(on.totalPence - off.totalPence);
-  return `On Twitch or YouTube. Needs ${TIER_APPEARANCE[on.tier].name}, ${difference}`;
+  return `On Twitch or YouTube. Auto moves up to ${TIER_APPEARANCE[on.tier].name}, ${difference}`;
 }
 
 function describeIgpu(catalogueIndex, input) {

@@ -2,14 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { TIER_APPEARANCE } from '../../constants/tierAppearance';
-import { applyInputChange } from '../../recommender/applyInputChange';
+import { getTierInput } from '../../recommender/compareTiers';
 import { TIERS } from '../../recommender/constants';
 import { estimateBuild } from '../../recommender/estimateBuild';
+import { isWithinBudget } from '../../recommender/prices';
 import { resolveTier } from '../../recommender/resolveTier';
 import { selectBudgetPence } from '../../store/draftSelectors';
 import { layoutStyles } from '../../styles/layoutStyles';
 import { palette } from '../../styles/theme';
-import { isWithinBudget } from '../../utils/budget';
 import Card from '../ui/Card';
 import ListRow from '../ui/ListRow';
 import PressableCard from '../ui/PressableCard';
@@ -24,7 +24,7 @@ export default function TierSelector({ catalogueIndex, input, onChange }) {
   const autoReason = `${target} calls for ${TIER_APPEARANCE[autoTier].name}`;
 
   function renderTier(tier) {
-    const tierInput = applyInputChange(catalogueIndex, input, { tierChoice: tier });
+    const tierInput = getTierInput(catalogueIndex, input, tier);
     const totalPence = estimateBuild(catalogueIndex, tierInput)?.totalPence;
     return (
       <TierRow

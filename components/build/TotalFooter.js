@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { TIER_APPEARANCE } from '../../constants/tierAppearance';
 import { useDraftSelector } from '../../hooks/useDraft';
 import { selectBudgetPence, selectEstimate } from '../../store/draftSelectors';
-import { describeOverBudget } from '../../utils/budget';
+import { describeOverBudget } from '../../utils/describeBudget';
 import { formatPounds } from '../../utils/formatMoney';
 import StepFooter from './StepFooter';
 

@@ -1,5 +1,5 @@
 import { palette } from '../../styles/theme';
-import { describeOverBudget } from '../../utils/budget';
+import { describeOverBudget } from '../../utils/describeBudget';
 import BudgetBadge from '../build/BudgetBadge';
 import Badge from '../ui/Badge';
 

@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { TIER_APPEARANCE } from '../../constants/tierAppearance';
 import { compareBuilds } from '../../recommender/compareBuilds';
+import { isWithinBudget } from '../../recommender/prices';
 import { layoutStyles } from '../../styles/layoutStyles';
-import { describeOverBudget, isWithinBudget } from '../../utils/budget';
+import { describeOverBudget } from '../../utils/describeBudget';
 import { describeFailureReasons } from '../../utils/describeFit';
 import {
   describeDearerButSlower,
@@ -19,12 +20,8 @@ import Typography from '../ui/Typography';
 import BudgetStatus from './BudgetStatus';
 import FramerateBar from './FramerateBar';
 
-/** Figures for integrated graphics come from lower settings than the other tiers', so say which. */
-function formatPrediction({ fps, estimationMethod, conditions }) {
-  const isLowerBound = estimationMethod === 'lower_bound';
-  return isLowerBound
-    ? `At least ${formatFps(fps)} (${describeSettings(conditions)})`
-    : formatFps(fps);
+function formatPrediction({ fps, estimationMethod }) {
+  return `${estimationMethod === 'lower_bound' ? 'At least ' : ''}${formatFps(fps)}`;
 }
 
 function describeAction(isCurrent, doesFit) {
@@ -94,7 +91,7 @@ export default function TierComparisonCard({ option, current, games, budgetPence
       <Typography variant="caption" tone={doesFit ? 'secondary' : 'warning'}>
         {summary}
       </Typography>
-      {figures.map(({ gameId, gameName, fps, text }) => (
+      {figures.map(({ gameId, gameName, fps, text, conditions }) => (
         <View key={gameId} style={styles.figure}>
           <View style={layoutStyles.spreadRow}>
             <Typography style={layoutStyles.shrink}>{gameName}</Typography>
@@ -107,6 +104,11 @@ export default function TierComparisonCard({ option, current, games, budgetPence
             </Typography>
           </View>
           {fps !== null && <FramerateBar fps={fps} />}
+          {conditions && (
+            <Typography variant="caption" tone="tertiary">
+              {describeSettings(conditions)}
+            </Typography>
+          )}
         </View>
       ))}
       {note && (

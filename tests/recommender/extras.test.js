@@ -2,11 +2,12 @@ import { getMissingFanCount, suggestMonitor } from '../../recommender/extras';
 import { createPart, createPrediction } from '../support/catalogueFactories';
 
 test.each([
-  ['1440p', 45, 60],
-  ['1440p', 143, 100],
-  ['1440p', 144, 144],
-  ['1080p', 600, 360],
-  ['4K', 600, 240],
+  ['1080p', 30, 60],
+  ['1080p', 66, 60],
+  ['1080p', 90, 100],
+  ['1440p', 262, 240],
+  ['1440p', 700, 360],
+  ['4K', 93, 120],
 ])('suggests for %s at %i fps a %i Hz monitor', (resolution, fps, refreshRateHz) => {
   expect(suggestMonitor(resolution, [createPrediction({ fps })])).toMatchObject({
     resolution,
@@ -14,9 +15,9 @@ test.each([
   });
 });
 
-test('bases the refresh rate on the fastest game', () => {
-  const predictions = [createPrediction({ fps: 70 }), createPrediction({ gameId: 'b', fps: 250 })];
-  expect(suggestMonitor('1440p', predictions)).toMatchObject({ refreshRateHz: 240, gameId: 'b' });
+test('bases the refresh rate on the median game', () => {
+  const predictions = [700, 70, 130].map((fps) => createPrediction({ fps }));
+  expect(suggestMonitor('1440p', predictions)).toMatchObject({ refreshRateHz: 144, fps: 130 });
 });
 
 test('suggests no refresh rate without data', () => {

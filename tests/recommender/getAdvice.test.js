@@ -131,6 +131,20 @@ describe('a total over budget', () => {
     });
   });
 
+  test('gets integrated graphics when only that is within the budget', () => {
+    expect(adviseOn(['light'], { tierChoice: 'raider' }, 100_000)).toMatchObject({
+      code: 'igpu_in_budget',
+      inputChange: { tierChoice: 'scout', igpuMode: true },
+    });
+  });
+
+  test('gets the cheapest tier when nothing is within the budget', () => {
+    expect(adviseOn(['light'], { resolution: '1440p' }, 100_000)).toMatchObject({
+      code: 'cheapest_tier',
+      inputChange: { tierChoice: 'scout' },
+    });
+  });
+
   test('gets no dearer tier when none is within the budget', () => {
     expect(adviseOn(['heavy'], {}, 50_000).code).toBe('lower_settings');
   });

@@ -31,6 +31,14 @@ test('names the shorter graphics card and its price change', async () => {
   );
 });
 
+test('shows the total that a case leads to', async () => {
+  await openCase({ tier: 'Ascended' });
+
+  expect(await screen.findByRole('radio', { name: /^NZXT H3 Flow/ })).toHaveTextContent(
+    /PC total £7,954/,
+  );
+});
+
 test('switches to the highest tier that fits a greyed-out case', async () => {
   await openCase({ resolution: '4K' });
   await pressButton(/^Switch to Raider, £1,855/);

@@ -40,7 +40,7 @@ test('shows a framerate with its settings, method and source', async () => {
   await openResult({ resolution: '1440p' });
 
   expect(screen.getByRole('button', { name: /^Cyberpunk 2077,/ })).toHaveAccessibleName(
-    'Cyberpunk 2077, ~129 fps, Maximum, no upscaling, ray tracing off, Measured · TechPowerUp',
+    'Cyberpunk 2077, ~129 fps, Maximum settings, no upscaling, ray tracing off, Measured · TechPowerUp',
   );
 });
 

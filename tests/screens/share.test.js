@@ -54,6 +54,13 @@ test('asks before a link replaces an unsaved draft', async () => {
   expect(screen.getByRole('heading', { name: 'Replace your unsaved build?' })).toBeOnTheScreen();
 });
 
+test('opens a link that ends with a full stop', async () => {
+  await openResult();
+  await openLink(`${await copyLink()}.`);
+
+  expect(screen.getByRole('button', { name: 'Make it mine' })).toBeOnTheScreen();
+});
+
 test('says that a truncated link is damaged', async () => {
   await openResult();
   await openLink((await copyLink()).slice(0, -12));

@@ -15,16 +15,22 @@ test('shows each tier’s current estimate beside its starting price', async () 
   expect(screen.getByRole('radio', { name: /^Scout/ })).toHaveTextContent(/£1,402from £1,000/);
 });
 
-test('names the tier and price that streaming needs', async () => {
+test('names the tier and price to which streaming moves Auto', async () => {
   await answerTargets({ resolution: '1440p' });
 
-  expect(screen.getByText(/Needs Overlord, £1,211 more/)).toBeOnTheScreen();
+  expect(screen.getByText(/Auto moves up to Overlord, £1,211 more/)).toBeOnTheScreen();
 });
 
 test('offers integrated graphics with its saving when Auto resolves to Scout', async () => {
   await answerTargets({ resolution: '1080p' });
 
   expect(queryIgpuSwitch()).toHaveAccessibleName(/Saves £539/);
+});
+
+test('prices the Scout row without a graphics card while the mode is on', async () => {
+  await answerTargets({ resolution: '1080p', switches: ['Integrated graphics'] });
+
+  expect(screen.getByRole('radio', { name: /^Scout/ })).toHaveTextContent(/£863/);
 });
 
 test('hides integrated graphics on Raider and turns the mode off', async () => {

@@ -59,15 +59,15 @@ describe('extras', () => {
   const getTitles = (overrides) => listExtras(createBuild(overrides)).map(({ title }) => title);
 
   test('lists one case fan for a case that has one', () => {
-    expect(getTitles({ caseId: 'nzxt-h3-flow' })).toContain('1 case fan');
+    expect(getTitles({ caseId: 'nzxt-h3-flow' })).toContain('1 extra case fan');
   });
 
   test('lists no case fan for a case that has two', () => {
     expect(getTitles({ caseId: 'fractal-north' }).join()).not.toMatch(/fan/);
   });
 
-  test('suggests a monitor from the resolution and the fastest game', () => {
-    expect(getTitles({ gameIds: ['counter-strike-2'] })).toContain('A 1440p 240 Hz monitor or TV');
+  test('suggests a monitor from the resolution and the framerates', () => {
+    expect(getTitles({ gameIds: ['counter-strike-2'] })).toContain('A 1440p 240 Hz monitor');
   });
 
   test('shows no price', () => {
@@ -103,6 +103,12 @@ describe('shared links', () => {
     expect(openLink({ caseId: 'retired-case' }).warnings).toEqual([
       'We no longer list the case “retired case”, so we used the NZXT H3 Flow.',
     ]);
+  });
+
+  test('warns about a game without data for integrated graphics', () => {
+    const { warnings } = openLink({ gameIds: ['valorant'], resolution: '1080p', igpuMode: true });
+
+    expect(warnings).toEqual([expect.stringContaining('no figures for Valorant')]);
   });
 
   test('replaces a case that the current parts do not fit', () => {

@@ -1,4 +1,4 @@
-import { describeOverBudget } from '../../utils/budget';
+import { describeOverBudget } from '../../utils/describeBudget';
 import { formatCalendarDate, formatRelativeDay } from '../../utils/formatDate';
 import { formatPounds, formatPriceDifference } from '../../utils/formatMoney';
 import { BUILD_NAME_LIMITS, validateName } from '../../utils/validateName';
@@ -20,8 +20,11 @@ test.each([
   expect(formatPriceDifference(differencePence)).toBe(expected);
 });
 
-test('reports one penny over the budget as £1 over', () => {
-  expect(describeOverBudget(150001, 150000)).toBe('£1 over budget');
+test.each([
+  [220136, null],
+  [220150, '£1 over budget'],
+])('describes %i pence against a budget of £2,201 as %s', (totalPence, expected) => {
+  expect(describeOverBudget(totalPence, 220100)).toBe(expected);
 });
 
 test.each([

@@ -83,3 +83,11 @@ describe('findSimilarGames', () => {
     expect(findSimilarGames(games, 'call of duty')).toHaveLength(3);
   });
 });
+
+test('lists the games of a genre after the games that match by name', () => {
+  const games = [
+    { name: 'Forza', genre: 'Racing' },
+    { name: 'iRacing', genre: 'Simulation' },
+  ];
+  expect(searchGames(games, 'racing').map((game) => game.name)).toEqual(['iRacing', 'Forza']);
+});
