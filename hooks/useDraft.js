@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useSelector, useStore } from 'react-redux';
 
@@ -9,11 +10,17 @@ import { displayToast } from '../utils/displayToast';
 import { useCatalogue } from './useCatalogue';
 import { useCustomGames } from './useCustomGames';
 
-/** Runs a selector from `store/draftSelectors` with the catalogue and the custom games. */
+const ignoreChange = () => true;
+
+/**
+ * Runs a selector from `store/draftSelectors` with the catalogue and the custom games. Earlier steps
+ * stay mounted under the current one, so a screen without focus keeps its last result.
+ */
 export function useDraftSelector(selector) {
   const { catalogueIndex } = useCatalogue();
   const customGames = useCustomGames();
-  return useSelector((state) => selector(state, catalogueIndex, customGames));
+  const isEqual = useIsFocused() ? Object.is : ignoreChange;
+  return useSelector((state) => selector(state, catalogueIndex, customGames), isEqual);
 }
 
 /** Returns stable functions that change the draft, without subscribing the caller to it. */

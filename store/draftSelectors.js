@@ -5,6 +5,7 @@ import { createBuildContent } from '../recommender/createBuildContent';
 import { estimateBuild } from '../recommender/estimateBuild';
 import { getCaseOptions } from '../recommender/getCaseOptions';
 import { recommendBuild } from '../recommender/recommendBuild';
+import { isSameInput } from '../utils/isSameInput';
 
 const selectCatalogueIndex = (_state, catalogueIndex) => catalogueIndex;
 const selectCustomGames = (_state, _catalogueIndex, customGames) => customGames;
@@ -12,7 +13,13 @@ const createInputSelector = (field) => (state) => state.draft.input[field];
 
 export const selectDraft = (state) => state.draft;
 export const selectBudgetPence = (state) => state.draft.budgetPence;
+export const selectResolution = createInputSelector('resolution');
+export const selectIsCaseSelected = (state, caseId) => state.draft.input.caseId === caseId;
 export const selectIsGameSelected = (state, gameId) => state.draft.input.gameIds.includes(gameId);
+
+/** True while a saved build is being edited and an answer differs from when editing began. */
+export const selectHasEditChanges = ({ draft: { editOrigin, input } }) =>
+  editOrigin !== null && !isSameInput(editOrigin.input, input);
 
 /** The selected games, without any that the catalogue or the user has since removed. */
 export const selectGames = createSelector(
