@@ -58,7 +58,7 @@ def exit_on_expected_error() -> Iterator[None]:
         exit_with_error(*error.problems, error)
     except service.UnconfirmedImportError as error:
         print_lines(format_report(error.report))
-        exit_with_error(f"{error} If it is correct, run the command again with --confirm.")
+        exit_with_error(f"{error} If they are correct, run the command again with --confirm.")
     except (ImportTooLargeError, ApiError) as error:
         exit_with_error(error)
     except DATABASE_OUTAGE_ERRORS as error:
@@ -103,7 +103,7 @@ def publish_catalogue(
     paths: Annotated[list[Path], typer.Argument(help="Directories, CSV files or workbooks.")],
     is_dry_run: Annotated[bool, typer.Option("--dry-run", help="Only print the report.")] = False,
     is_confirmed: Annotated[
-        bool, typer.Option("--confirm", help="Allow a price to move by more than 50%.")
+        bool, typer.Option("--confirm", help="Accept the changes that the report flags.")
     ] = False,
     output_path: Annotated[
         Path | None,
@@ -113,6 +113,9 @@ def publish_catalogue(
     """Validate any subset of the tables and publish the result as a new version."""
     if output_path and not is_dry_run:
         exit_with_error("--output needs --dry-run.")
+    # After a failed run, catalogue:check would otherwise pass an earlier run's output.
+    if output_path and output_path.is_file():
+        output_path.unlink()
     settings = load_settings_or_exit(Settings)
     files = load_files(paths, settings.max_import_bytes)
     if is_dry_run:
@@ -172,8 +175,9 @@ def report_accuracy(
 ) -> None:
     """Score the framerate estimator on the starter tables, or on PATH. Needs no database."""
     files = load_files([path], load_settings_or_exit(Settings).max_import_bytes)
-    tables, _ = merge_import(files, stored_tables={})
-    catalogue = build_publication(tables, "", datetime.now(UTC)).catalogue
+    now = datetime.now(UTC)
+    tables = merge_import(files, stored_tables={}, today=now.date()).tables
+    catalogue = build_publication(tables, "", now).catalogue
     summaries = score_estimator(tables)
     print_lines(format_coverage(measure_coverage(catalogue), len(catalogue.games)))
     print_lines(format_errors(summaries))

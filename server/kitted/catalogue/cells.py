@@ -20,7 +20,10 @@ LIST_SEPARATOR = "|"
 ZERO_WIDTH_CHARACTERS = re.compile("[\u200b\u2060\ufeff]")
 FORMULA_START = re.compile(r"'*[=+\-@]")
 SPREADSHEET_ERROR = re.compile(r"#(N/A|(DIV/0|ERROR|NULL|NUM|REF|SPILL|VALUE)!|NAME\?)")
+FOREIGN_CURRENCY = re.compile(r"[$€]|USD|EUR")
 POUND_MARK = re.compile(r"^(£|GBP) ?| ?(£|GBP)$", re.IGNORECASE)
+# An affiliate network's link can carry the shop's link as a query value.
+SECOND_URL = re.compile(r"[^=]https?://", re.IGNORECASE)
 
 AMBIGUOUS_NUMBER = re.compile(r"[1-9]\d{0,2}\.\d{3}")
 SCIENTIFIC_NUMBER = re.compile(r"[0-9]([.,][0-9]{1,15})?[eE][+-]?0?[0-9]")
@@ -74,7 +77,8 @@ def parse_number(text: str) -> Decimal:
     if AMBIGUOUS_NUMBER.fullmatch(text):
         raise ValueError(
             "Ambiguous number: the point is either a thousands separator or a decimal point. "
-            f"Write {text.replace('.', '')}, or use at most two decimal places"
+            f"Write {text.replace('.', '')}, or use at most two decimal places. "
+            "In a formula, use ROUND(…, 2)"
         )
     if SCIENTIFIC_NUMBER.fullmatch(text):
         return Decimal(text.replace(",", "."))
@@ -98,12 +102,16 @@ def parse_measurement(text: str) -> float:
 
 
 def parse_pounds(text: str) -> Decimal:
-    if re.search("[$€]", text):
-        raise ValueError("Expected a price in pounds, not in another currency")
+    if FOREIGN_CURRENCY.search(text):
+        raise ValueError(
+            "Expected a price in pounds, but the cell's text or number format has another currency"
+        )
     pounds = parse_number(POUND_MARK.sub("", text))
     # A formula's binary floating-point result can be saved as 19.989999999999998.
     if abs(pounds - round(pounds, 2)) > Decimal("1e-9"):
-        raise ValueError("Expected a price with at most two decimal places")
+        raise ValueError(
+            "Expected a price with at most two decimal places. In a formula, use ROUND(…, 2)"
+        )
     return round(pounds, 2)
 
 
@@ -174,9 +182,17 @@ def parse_standard_name(text: str) -> str:
     return name
 
 
+def parse_alias(text: str) -> str:
+    if "," in text:
+        raise ValueError(f"Separate aliases with {LIST_SEPARATOR}, not with commas")
+    return text
+
+
 def parse_https_url(text: str) -> str:
     with suppress(ValidationError):
         url = HttpUrl(text)
         if url.scheme == "https" and not url.username and not url.password and " " not in text:
+            if SECOND_URL.search(text):
+                raise ValueError("The cell holds two links. Keep one")
             return str(url)
     raise ValueError("Expected an HTTPS link (https://...) without spaces or credentials")

@@ -12,6 +12,7 @@ from kitted.catalogue.schemas import BoardFormFactor, PsuFormFactor, Resolution,
 
 MAX_ID_LENGTH = 100
 CUSTOM_GAME_ID_PREFIX = "custom-"
+MIN_YEAR = 2000
 
 
 def build_choice_parser(literal_type: object, **aliases: str) -> BeforeValidator:
@@ -44,6 +45,12 @@ def reject_custom_prefix(game_id: str) -> str:
     return game_id
 
 
+def check_year(value: date) -> date:
+    if value.year < MIN_YEAR:
+        raise ValueError(f"Expected a date in {MIN_YEAR} or later. Check the year")
+    return value
+
+
 Id = Annotated[
     str,
     Field(max_length=MAX_ID_LENGTH),
@@ -54,6 +61,7 @@ Id = Annotated[
 GameId = Annotated[Id, AfterValidator(reject_custom_prefix)]
 Name = Annotated[str, Field(max_length=120), AfterValidator(cells.parse_text)]
 Label = Annotated[str, Field(max_length=60), AfterValidator(cells.parse_text)]
+Alias = Annotated[Label, AfterValidator(cells.parse_alias)]
 StandardName = Annotated[str, AfterValidator(cells.parse_standard_name)]
 HttpsUrl = Annotated[str, Field(max_length=1000), AfterValidator(cells.parse_https_url)]
 HexColor = Annotated[str, build_pattern_check("#[0-9A-Fa-f]{6}", "a colour such as #3B6FF0")]
@@ -65,14 +73,14 @@ Boolean = Annotated[bool, BeforeValidator(cells.parse_boolean)]
 Integer = Annotated[int, BeforeValidator(cells.parse_integer)]
 Measurement = Annotated[float, BeforeValidator(cells.parse_measurement)]
 Pounds = Annotated[Decimal, BeforeValidator(cells.parse_pounds), limit_range(0.01, 50_000)]
-LengthMm = Annotated[Measurement, limit_range(10, 1000)]
-SlotCount = Annotated[Measurement, limit_range(1, 12)]
+GpuLengthMm = Annotated[Measurement, limit_range(100, 600)]
+CoolerHeightMm = Annotated[Measurement, limit_range(25, 250)]
+PsuLengthMm = Annotated[Measurement, limit_range(80, 500)]
+CaseDimensionMm = Annotated[Measurement, limit_range(60, 1000)]
 ConnectorCount = Annotated[Integer, limit_range(0, 16)]
-PowerW = Annotated[Integer, limit_range(10, 3000)]
-CapacityGb = Annotated[Integer, limit_range(1, 1024)]
 CapacityTb = Annotated[StorageTb, BeforeValidator(cells.parse_integer)]
 AverageFps = Annotated[Measurement, limit_range(1, 5000)]
-Date = Annotated[date, Field(ge=date(2000, 1, 1)), BeforeValidator(cells.parse_date)]
+Date = Annotated[date, BeforeValidator(cells.parse_date), AfterValidator(check_year)]
 PartialDate = Annotated[str, AfterValidator(cells.parse_partial_date)]
 
 TierName = Annotated[Tier, build_choice_parser(Tier)]

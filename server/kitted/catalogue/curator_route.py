@@ -29,6 +29,21 @@ async def check_curator_token(request: Request, settings: Settings) -> None:
         raise ApiError(401, "invalid_token", message, {"WWW-Authenticate": "Bearer"})
 
 
+async def reject_unknown_parameters(request: Request) -> None:
+    """FastAPI ignores unknown names, so a misspelt or misplaced dryRun would publish."""
+    query_names = [field.alias for field in request.scope["route"].dependant.query_params]
+    for kind, names, known_names in (
+        ("query parameter", request.query_params, query_names),
+        ("form field", await request.form(), ["files"]),
+    ):
+        if unknown_names := [name for name in names if name not in known_names]:
+            message = (
+                f"{unknown_names[0]}: unknown {kind}. "
+                f"This route's query parameters are: {', '.join(query_names) or 'none'}."
+            )
+            raise ApiError(422, "invalid_request", message)
+
+
 class CuratorRoute(APIRoute):
     """FastAPI reads an upload before it runs dependencies, so a dependency would be too late."""
 
@@ -51,7 +66,7 @@ class CuratorRoute(APIRoute):
             except UnconfirmedImportError as error:
                 unconfirmed_body = UnconfirmedImportBody(
                     code="confirmation_required",
-                    message=f"{error} If it is correct, repeat the request with confirm=true.",
+                    message=f"{error} If they are correct, repeat the request with confirm=true.",
                     report=error.report,
                 )
                 return JSONResponse(unconfirmed_body.model_dump(mode="json"), 409)

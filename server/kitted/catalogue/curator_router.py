@@ -5,11 +5,12 @@ from typing import Annotated, Any
 
 from fastapi import APIRouter, Depends, File, Query, Request, Response, UploadFile
 from fastapi.openapi.docs import get_swagger_ui_html
+from fastapi.openapi.utils import get_openapi
 from fastapi.routing import APIRoute
 from pydantic import WithJsonSchema
 
 from kitted.catalogue import service
-from kitted.catalogue.curator_route import CuratorRoute, curator_bearer
+from kitted.catalogue.curator_route import CuratorRoute, curator_bearer, reject_unknown_parameters
 from kitted.catalogue.curator_schemas import (
     ImportReport,
     InvalidImportBody,
@@ -21,6 +22,7 @@ from kitted.catalogue.files import ImportFile, check_import_size
 from kitted.catalogue.parsing import parse_stored_tables
 from kitted.catalogue.schemas import Catalogue
 
+DOCS_TITLE = "Kitted curator"
 WORKBOOK_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 INVALID_IMPORT_RESPONSE: dict[str, Any] = {
     "model": InvalidImportBody,
@@ -34,8 +36,8 @@ router = APIRouter(
     prefix="/curator",
     tags=["curator"],
     route_class=CuratorRoute,
-    # Declares the scheme in OpenAPI, for the docs page's Authorize button.
-    dependencies=[Depends(curator_bearer)],
+    # curator_bearer declares the scheme in OpenAPI, for the docs page's Authorize button.
+    dependencies=[Depends(curator_bearer), Depends(reject_unknown_parameters)],
 )
 
 
@@ -55,7 +57,7 @@ ImportFiles = Annotated[list[ImportFile], Depends(read_uploads)]
 @router.post(
     "/publish",
     responses={
-        409: {"model": UnconfirmedImportBody, "description": "A price needs `confirm`"},
+        409: {"model": UnconfirmedImportBody, "description": "A change needs `confirm`"},
         422: INVALID_IMPORT_RESPONSE,
     },
 )
@@ -63,7 +65,9 @@ async def publish_catalogue(
     request: Request,
     files: ImportFiles,
     is_dry_run: Annotated[bool, Query(alias="dryRun", description="Only report")] = False,
-    is_confirmed: Annotated[bool, Query(alias="confirm", description="Allow large moves")] = False,
+    is_confirmed: Annotated[
+        bool, Query(alias="confirm", description="Accept the report's confirmationReasons")
+    ] = False,
 ) -> ImportReport:
     """Validate any subset of the tables and publish the result as a new version."""
     state = request.app.state
@@ -115,9 +119,14 @@ async def restore_catalogue_version(request: Request, version: str) -> None:
     await request.app.state.catalogue_cache.reload()
 
 
-async def get_docs_page(request: Request) -> Response:
-    return get_swagger_ui_html(openapi_url=request.app.openapi_url, title="Kitted curator")
+async def get_docs_page() -> Response:
+    return get_swagger_ui_html(openapi_url="openapi.json", title=DOCS_TITLE)
 
 
-# A browser cannot send the token when it navigates, and the page holds only the public schema.
-router.add_api_route("/docs", get_docs_page, include_in_schema=False, route_class_override=APIRoute)
+async def get_docs_schema(request: Request) -> dict[str, Any]:
+    return get_openapi(title=DOCS_TITLE, version=request.app.version, routes=router.routes)
+
+
+# A browser cannot send the token when it navigates, and these hold only the public schema.
+for path, endpoint in (("/docs", get_docs_page), ("/openapi.json", get_docs_schema)):
+    router.add_api_route(path, endpoint, include_in_schema=False, route_class_override=APIRoute)

@@ -14,7 +14,16 @@ class PriceChange(WireModel):
     part_id: str
     old_price_pence: int
     new_price_pence: int
-    needs_confirmation: bool
+
+
+class TableChange(WireModel):
+    """All three counts are zero when only the order of the rows changed."""
+
+    table_name: str
+    added_row_count: int
+    changed_row_count: int
+    removed_row_count: int
+    details: list[str]
 
 
 class TierCoverage(WireModel):
@@ -31,7 +40,7 @@ class ImportReport(WireModel):
     previous_version: str | None
     is_changed: bool
     is_published: bool = False
-    changed_tables: list[str]
+    table_changes: list[TableChange]
     added_part_ids: list[str]
     removed_part_ids: list[str]
     price_changes: list[PriceChange]
@@ -40,10 +49,7 @@ class ImportReport(WireModel):
     game_count: int
     coverage: list[TierCoverage]
     warnings: list[str]
-
-    @property
-    def needs_confirmation(self) -> bool:
-        return any(change.needs_confirmation for change in self.price_changes)
+    confirmation_reasons: list[str] = Field(description="Publishing needs `confirm` if any exist")
 
 
 class VersionSummary(WireModel):

@@ -6,15 +6,17 @@ import re
 import zipfile
 from collections.abc import Iterable, Iterator, Sequence
 from contextlib import closing
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime
 from itertools import islice
 from pathlib import Path
 
-import charset_normalizer
 import openpyxl
+from bs4 import UnicodeDammit
+from openpyxl.cell.read_only import ReadOnlyCell
+from openpyxl.worksheet.worksheet import Worksheet
 
-from kitted.catalogue.cells import clean_cell
+from kitted.catalogue.cells import FOREIGN_CURRENCY, clean_cell
 from kitted.catalogue.headers import MAX_HEADER_ROW, find_header
 from kitted.catalogue.problems import ImportTooLargeError
 
@@ -24,6 +26,8 @@ UNSUPPORTED_SUFFIXES = (".xls", ".ods", ".numbers", ".zip")
 DELIMITERS = (",", ";", "\t")
 MAX_ROW_COUNT = 100_000
 MAX_COLUMN_COUNT = 100
+# In a number format, "[$" opens a locale tag such as [$£-809], and "_€" is only padding.
+NUMBER_FORMAT_SYNTAX = re.compile(r"\[\$|_.")
 
 
 class UnreadableFileError(Exception):
@@ -51,6 +55,8 @@ class Sheet:
     name: str
     file: str
     rows: dict[int, list[str]]
+    # The row number and column index of each formula without a cached value.
+    uncalculated_cells: set[tuple[int, int]] = field(default_factory=set)
 
 
 def list_table_paths(directory: Path) -> list[Path]:
@@ -104,12 +110,13 @@ def read_sheets(file: ImportFile) -> list[Sheet]:
         raise UnreadableFileError(f"Unsupported format {file.suffix}. Save it as CSV or .xlsx")
     if file.suffix == WORKBOOK_SUFFIX:
         return read_workbook(file)
-    match = charset_normalizer.from_bytes(
-        file.content, cp_isolation=["utf_8", "cp1252", "utf_16"]
-    ).best()
-    if match is None:
-        raise UnreadableFileError("Not UTF-8, UTF-16 or Windows-1252 text. Save it as CSV UTF-8")
-    return [read_csv(str(match), file.stem, file.name)]
+    # A byte order mark takes precedence; user_encodings are then tried in order.
+    decoded = UnicodeDammit(file.content, user_encodings=["utf-8", "windows-1252"])
+    if not decoded.unicode_markup or decoded.contains_replacement_characters:
+        raise UnreadableFileError(
+            "The file is empty, or is not UTF-8, UTF-16 or Windows-1252 text. Save it as CSV UTF-8"
+        )
+    return [read_csv(decoded.unicode_markup, file.stem, file.name)]
 
 
 def read_csv(text: str, name: str, file: str) -> Sheet:
@@ -139,17 +146,17 @@ def read_csv(text: str, name: str, file: str) -> Sheet:
 
 
 def read_workbook(file: ImportFile) -> list[Sheet]:
-    content = io.BytesIO(file.content)
+    def open_workbook(*, data_only: bool) -> closing[openpyxl.Workbook]:
+        content = io.BytesIO(file.content)
+        return closing(openpyxl.load_workbook(content, read_only=True, data_only=data_only))
+
     try:
-        with closing(openpyxl.load_workbook(content, read_only=True, data_only=True)) as workbook:
-            sheets = []
-            for worksheet in workbook.worksheets:
-                # Some writers declare wrong dimensions, which would truncate the sheet.
-                worksheet.reset_dimensions()
-                rows = worksheet.iter_rows(max_col=MAX_COLUMN_COUNT, values_only=True)
-                label = f"{file.name} [{worksheet.title}]"
-                sheets.append(Sheet(worksheet.title, label, number_rows(rows)))
-            return sheets
+        # openpyxl exposes either a formula or its cached value, never both.
+        with open_workbook(data_only=True) as values, open_workbook(data_only=False) as formulas:
+            return [
+                read_worksheet(file, worksheet, formulas[worksheet.title])
+                for worksheet in values.worksheets
+            ]
     except UnreadableFileError:
         raise
     # openpyxl has no common base class for the errors that a damaged file causes.
@@ -157,6 +164,32 @@ def read_workbook(file: ImportFile) -> list[Sheet]:
         raise UnreadableFileError(
             "Not a readable .xlsx workbook. Remove any password and save it again"
         ) from error
+
+
+def read_worksheet(file: ImportFile, values: Worksheet, formulas: Worksheet) -> Sheet:
+    uncalculated_cells = set()
+
+    def read_cell(cell: ReadOnlyCell, formula_cell: ReadOnlyCell) -> object:
+        # The type "str" marks a formula whose cached value is empty text.
+        if formula_cell.data_type == "f" and cell.value is None and cell.data_type != "str":
+            uncalculated_cells.add((cell.row, cell.column - 1))
+            return getattr(formula_cell.value, "text", formula_cell.value)
+        if type(cell.value) in (int, float):
+            number_format = NUMBER_FORMAT_SYNTAX.sub("", cell.number_format)
+            if currency := FOREIGN_CURRENCY.search(number_format):
+                return f"{currency[0]}{cell.value}"
+        return cell.value
+
+    def iterate_rows(worksheet: Worksheet) -> Iterable[Sequence[ReadOnlyCell]]:
+        # Some writers declare wrong dimensions, which would truncate the sheet.
+        worksheet.reset_dimensions()
+        yield from worksheet.iter_rows(max_col=MAX_COLUMN_COUNT)
+
+    rows = number_rows(
+        list(map(read_cell, cells, formula_cells))
+        for cells, formula_cells in zip(iterate_rows(values), iterate_rows(formulas), strict=True)
+    )
+    return Sheet(values.title, f"{file.name} [{values.title}]", rows, uncalculated_cells)
 
 
 def number_rows(rows: Iterable[Sequence[object]]) -> dict[int, list[str]]:

@@ -1,20 +1,30 @@
 """Applies an import to the published tables and validates the result."""
 
 from collections.abc import Mapping, Sequence
-from dataclasses import replace
+from dataclasses import dataclass, replace
+from datetime import date
 
 from kitted.catalogue.files import ImportFile
 from kitted.catalogue.parsing import parse_files, parse_stored_tables
 from kitted.catalogue.problems import InvalidImportError, Problem
 from kitted.catalogue.rows import ROW_TYPES, PriceRow
-from kitted.catalogue.tables import Table, Tables, get_part_records
+from kitted.catalogue.tables import Table, Tables, get_part_ids
 from kitted.catalogue.validation import validate_tables
 
 
+@dataclass(frozen=True)
+class MergedImport:
+    """`published_tables` is empty before the first publication."""
+
+    tables: Tables
+    published_tables: Tables
+    warnings: list[str]
+
+
 def merge_import(
-    files: Sequence[ImportFile], stored_tables: Mapping[str, str]
-) -> tuple[Tables, list[str]]:
-    """Return the valid tables and the warnings, or raise InvalidImportError with every error."""
+    files: Sequence[ImportFile], stored_tables: Mapping[str, str], today: date
+) -> MergedImport:
+    """Return the valid tables, or raise InvalidImportError with every error."""
     imported = parse_files(files)
     published = parse_stored_tables(stored_tables)
     tables = published.tables | imported.tables
@@ -33,10 +43,10 @@ def merge_import(
     if published.tables:
         tables[PriceRow] = merge_prices(tables, published.tables)
 
-    problems += validate_tables(tables)
+    problems += validate_tables(tables, published.tables, today)
     if problems:
         raise InvalidImportError(sorted(problems, key=lambda item: (item.file, item.row or 0)))
-    return tables, imported.warnings
+    return MergedImport(tables, published.tables, imported.warnings)
 
 
 def merge_prices(tables: Tables, published_tables: Tables) -> Table:
@@ -57,7 +67,3 @@ def merge_prices(tables: Tables, published_tables: Tables) -> Table:
             if record.get_value("part_id") not in removed_part_ids
         ],
     )
-
-
-def get_part_ids(tables: Tables) -> set[str | None]:
-    return {record.get_value("id") for record in get_part_records(tables)}

@@ -12,6 +12,9 @@ from kitted.catalogue.rows import ROW_TYPES
 from kitted.catalogue.tables import Record, Table, Tables
 
 TABLE_NAMES = ", ".join(row_type.table_name for row_type in ROW_TYPES)
+UNCALCULATED_FORMULA_MESSAGE = (
+    "The formula has no saved result. Open the workbook in a spreadsheet program and save it again"
+)
 
 
 @dataclass
@@ -59,8 +62,8 @@ class ParsedImport:
         if unknown_columns := header.list_unknown_columns():
             self.warnings.append(f"{sheet.file}: ignored columns {', '.join(unknown_columns)}.")
         records = [
-            self.parse_record(sheet.file, header, row_number, cells)
-            for row_number, cells in sheet.rows.items()
+            self.parse_record(sheet, header, row_number)
+            for row_number in sheet.rows
             if row_number > header.row_number
         ]
         self.tables[header.row_type] = Table(sheet.file, records, is_readable=not header_problems)
@@ -70,7 +73,8 @@ class ParsedImport:
         if row_type := find_row_type(name):
             self.tables.setdefault(row_type, Table(file, is_readable=False))
 
-    def parse_record(self, file: str, header: Header, row_number: int, cells: list[str]) -> Record:
+    def parse_record(self, sheet: Sheet, header: Header, row_number: int) -> Record:
+        file, cells = sheet.file, sheet.rows[row_number]
         values = {
             column: cells[index]
             for column, index in header.column_indexes.items()
@@ -85,6 +89,13 @@ class ParsedImport:
             self.problems.append(
                 Problem(file=file, row=row_number, value=cells[-1], message=message)
             )
+            return invalid_record
+        if formula_problems := [
+            invalid_record.build_problem(column, UNCALCULATED_FORMULA_MESSAGE)
+            for column, index in header.column_indexes.items()
+            if (row_number, index) in sheet.uncalculated_cells
+        ]:
+            self.problems += formula_problems
             return invalid_record
         try:
             return Record(file, row_number, values, header.row_type.model_validate(values))

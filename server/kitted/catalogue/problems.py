@@ -1,5 +1,7 @@
 """Validation errors of an import."""
 
+from collections.abc import Iterable
+
 from kitted.wire import WireModel
 
 MAX_VALUE_LENGTH = 120
@@ -37,3 +39,10 @@ class ImportTooLargeError(Exception):
             f"The import exceeds MAX_IMPORT_BYTES ({max_bytes} bytes, also once decompressed). "
             "Import fewer tables at a time."
         )
+
+
+def truncate_list(items: Iterable[str], max_count: int) -> list[str]:
+    """Return the first `max_count` items, followed by the count of any others."""
+    all_items = list(items)
+    omitted_count = len(all_items) - max_count
+    return all_items[:max_count] + ([f"and {omitted_count} more"] if omitted_count > 0 else [])

@@ -7,7 +7,13 @@ from kitted.catalogue.curator_schemas import ImportReport, PriceChange, TierCove
 
 
 def format_report(report: ImportReport) -> Iterator[str]:
-    yield f"Changed tables: {', '.join(report.changed_tables) or 'none'}"
+    yield f"Changed tables: {len(report.table_changes)}"
+    for table in report.table_changes:
+        yield (
+            f"  {table.table_name}: {table.added_row_count} added, "
+            f"{table.changed_row_count} changed, {table.removed_row_count} removed"
+        )
+        yield from (f"    {line}" for line in table.details)
     for heading, lines in (
         ("Parts added", report.added_part_ids),
         ("Parts removed", report.removed_part_ids),
@@ -18,14 +24,14 @@ def format_report(report: ImportReport) -> Iterator[str]:
     yield f"Oldest price: {report.oldest_price_checked_on} ({report.oldest_price_part_id})"
     yield from format_coverage(report.coverage, report.game_count)
     yield from (f"Warning: {warning}" for warning in report.warnings)
+    yield from (f"Needs --confirm: {reason}" for reason in report.confirmation_reasons)
 
 
 def format_price_change(change: PriceChange) -> str:
     old_pence, new_pence = change.old_price_pence, change.new_price_pence
-    note = "  needs --confirm" if change.needs_confirmation else ""
     return (
         f"{change.part_id}: £{old_pence / 100:,.2f} -> £{new_pence / 100:,.2f} "
-        f"({new_pence / old_pence - 1:+.1%}){note}"
+        f"({new_pence / old_pence - 1:+.1%})"
     )
 
 

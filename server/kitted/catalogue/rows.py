@@ -5,31 +5,33 @@ from typing import Annotated, ClassVar, Literal
 from pydantic import BaseModel, Field
 
 from kitted.catalogue.columns import (
+    Alias,
     AverageFps,
     BoardFormFactorName,
     Boolean,
-    CapacityGb,
     CapacityTb,
+    CaseDimensionMm,
     ConnectorCount,
+    CoolerHeightMm,
     Date,
     GameId,
+    GpuLengthMm,
     HexColor,
     HttpsUrl,
     IconName,
     Id,
     Integer,
     Label,
-    LengthMm,
     LowerCase,
+    Measurement,
     Name,
     NonEmpty,
     PartialDate,
     Pounds,
-    PowerW,
     PsuFormFactorName,
+    PsuLengthMm,
     RayTracingMode,
     ResolutionName,
-    SlotCount,
     SplitList,
     StandardName,
     TierName,
@@ -59,7 +61,7 @@ class CpuRow(PartRow):
     category = "cpu"
 
     socket: StandardName
-    tdp_w: PowerW
+    tdp_w: Annotated[Integer, limit_range(25, 400)]
     core_count: Annotated[Integer, limit_range(1, 256)]
     has_igpu: Boolean
     benchmark_cpu_model: Label | None = None
@@ -70,10 +72,10 @@ class GpuRow(PartRow):
     category = "gpu"
 
     gpu_model: Label
-    vram_gb: CapacityGb
-    length_mm: LengthMm
-    slot_width: SlotCount
-    board_power_w: PowerW
+    vram_gb: Annotated[Integer, limit_range(2, 96)]
+    length_mm: GpuLengthMm
+    slot_width: Annotated[Measurement, limit_range(1, 5)]
+    board_power_w: Annotated[Integer, limit_range(60, 1000)]
     pcie_8pin_count: ConnectorCount | None = None
     pcie_16pin_count: ConnectorCount | None = None
 
@@ -94,7 +96,7 @@ class RamRow(PartRow):
     category = "ram"
 
     memory_type: StandardName
-    capacity_gb: CapacityGb
+    capacity_gb: Annotated[Integer, limit_range(8, 256)]
     module_count: Annotated[Integer, limit_range(1, 8)]
     speed_mts: Annotated[Integer, limit_range(800, 20_000)]
 
@@ -103,10 +105,10 @@ class PsuRow(PartRow):
     table_name = "psus"
     category = "psu"
 
-    watts: PowerW
+    watts: Annotated[Integer, limit_range(200, 3000)]
     form_factor: PsuFormFactorName
     efficiency: Label | None = None
-    length_mm: LengthMm | None = None
+    length_mm: PsuLengthMm | None = None
     pcie_8pin_count: ConnectorCount | None = None
     pcie_16pin_count: ConnectorCount | None = None
 
@@ -117,15 +119,15 @@ class CaseRow(PartRow):
     omittable_columns = ("image_url",)
 
     curated: Boolean
-    max_gpu_mm: LengthMm
-    max_gpu_slots: SlotCount | None = None
-    max_cooler_mm: LengthMm
-    max_psu_mm: LengthMm | None = None
+    max_gpu_mm: GpuLengthMm
+    max_gpu_slots: Annotated[Measurement, limit_range(1, 12)] | None = None
+    max_cooler_mm: CoolerHeightMm
+    max_psu_mm: PsuLengthMm | None = None
     form_factors: Annotated[list[BoardFormFactorName], NonEmpty, SplitList]
     psu_form_factors: Annotated[list[PsuFormFactorName], NonEmpty, SplitList]
-    height_mm: LengthMm
-    width_mm: LengthMm
-    depth_mm: LengthMm
+    height_mm: CaseDimensionMm
+    width_mm: CaseDimensionMm
+    depth_mm: CaseDimensionMm
     color: Annotated[Literal["black", "white"], LowerCase]
     side_panel: Annotated[Literal["glass", "mesh", "solid"], LowerCase]
     front_style: Annotated[Literal["mesh", "glass", "wood", "solid"], LowerCase]
@@ -137,7 +139,7 @@ class CoolerRow(PartRow):
     table_name = "coolers"
     category = "cooler"
 
-    height_mm: LengthMm
+    height_mm: CoolerHeightMm
     sockets: Annotated[list[StandardName], NonEmpty, SplitList]
 
 
@@ -185,7 +187,7 @@ class GameRow(Row):
     id: GameId
     name: Label
     genre: Label
-    aliases: Annotated[list[Label], SplitList] = Field(default_factory=list)
+    aliases: Annotated[list[Alias], SplitList] = Field(default_factory=list)
     frame_cap_fps: Annotated[Integer, limit_range(24, 1000)] | None = None
     icon: IconName
     color: HexColor

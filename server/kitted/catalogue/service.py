@@ -11,16 +11,14 @@ from kitted.catalogue.files import ImportFile, load_directory
 from kitted.catalogue.merging import merge_import
 from kitted.catalogue.models import CatalogueVersion
 from kitted.catalogue.publication import Publication, build_publication
-from kitted.catalogue.report import MAX_UNCONFIRMED_CHANGE_PERCENT, build_report
+from kitted.catalogue.report import build_report
 from kitted.database import SessionFactory
 from kitted.errors import ApiError
 
 
 class UnconfirmedImportError(Exception):
     def __init__(self, report: ImportReport) -> None:
-        super().__init__(
-            f"Nothing was published: a price moves by more than {MAX_UNCONFIRMED_CHANGE_PERCENT}%."
-        )
+        super().__init__("Nothing was published: the report lists changes that need confirmation.")
         self.report = report
 
 
@@ -28,11 +26,12 @@ def prepare_import(
     files: Sequence[ImportFile], stored: CatalogueVersion | None, affiliate_query: str
 ) -> tuple[Publication, ImportReport]:
     current = versions.decode_publication(stored) if stored else None
-    tables, warnings = merge_import(files, current.source_tables if current else {})
-    publication = build_publication(tables, affiliate_query, datetime.now(UTC))
+    now = datetime.now(UTC)
+    merged = merge_import(files, current.source_tables if current else {}, now.date())
+    publication = build_publication(merged.tables, affiliate_query, now)
     if current and current.content_hash == publication.content_hash:
         publication = current
-    return publication, build_report(publication, current, warnings)
+    return publication, build_report(merged, publication, current)
 
 
 async def preview_import(
@@ -57,7 +56,7 @@ async def publish_import(
         publication, report = await asyncio.to_thread(
             prepare_import, files, stored, affiliate_query
         )
-        if report.needs_confirmation and not is_confirmed:
+        if report.confirmation_reasons and not is_confirmed:
             raise UnconfirmedImportError(report)
         if report.is_changed:
             await versions.insert_version(session, publication)

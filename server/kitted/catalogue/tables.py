@@ -59,5 +59,9 @@ def get_part_records(tables: Tables) -> list[Record]:
     return [record for row_type in PART_ROW_TYPES for record in tables[row_type].records]
 
 
+def get_part_ids(tables: Tables) -> set[str | None]:
+    return {record.get_value("id") for record in get_part_records(tables)}
+
+
 def get_parts_by_id(tables: Tables) -> dict[str, PartRow]:
     return {part.id: part for row_type in PART_ROW_TYPES for part in get_rows(tables, row_type)}

@@ -1,10 +1,13 @@
 """Rules that span rows or tables. A rule is skipped where an earlier error would mislead it."""
 
+import re
 from collections import Counter, defaultdict
-from collections.abc import Iterator, Sequence
+from collections.abc import Callable, Iterator
+from datetime import date, timedelta
 
 from kitted.catalogue.cells import normalise_name
 from kitted.catalogue.problems import Problem
+from kitted.catalogue.references import find_unknown_references
 from kitted.catalogue.rows import (
     PART_ROW_TYPES,
     ROW_TYPES,
@@ -18,29 +21,25 @@ from kitted.catalogue.rows import (
     PriceRow,
     Row,
     SourceRow,
-    TierCandidateRow,
     TierRow,
 )
-from kitted.catalogue.tables import Record, Tables, get_part_records, get_parts_by_id, get_rows
+from kitted.catalogue.tables import (
+    Record,
+    Tables,
+    get_part_ids,
+    get_part_records,
+    get_parts_by_id,
+    get_rows,
+)
 from kitted.catalogue.tier_validation import validate_tiers
 
 # The index fit solves a dense system with three unknowns per GPU model.
 MAX_GPU_MODEL_COUNT = 300
+TRAILING_SLASH = re.compile(r"/(?=[?#]|$)")
 
 Column = tuple[type[Row], str]
 
-REFERENCES: dict[Column, Sequence[type[Row]]] = {
-    (PriceRow, "part_id"): PART_ROW_TYPES,
-    (TierCandidateRow, "part_id"): PART_ROW_TYPES,
-    (TierRow, "apu_id"): [CpuRow],
-    (GpuResultRow, "game_id"): [GameRow],
-    (GpuResultRow, "source_id"): [SourceRow],
-    (CpuResultRow, "game_id"): [GameRow],
-    (CpuResultRow, "source_id"): [SourceRow],
-    (IgpuResultRow, "game_id"): [GameRow],
-    (IgpuResultRow, "apu_id"): [CpuRow],
-    (IgpuResultRow, "source_id"): [SourceRow],
-}
+DATE_COLUMNS: list[Column] = [(PriceRow, "checked_on"), (SourceRow, "published_on")]
 GPU_MODEL_COLUMNS: list[Column] = [(GpuRow, "gpu_model"), (GpuResultRow, "gpu_model")]
 CPU_MODEL_COLUMNS: list[Column] = [
     (CpuRow, "benchmark_cpu_model"),
@@ -49,15 +48,17 @@ CPU_MODEL_COLUMNS: list[Column] = [
 ]
 
 
-def validate_tables(tables: Tables) -> list[Problem]:
+def validate_tables(tables: Tables, published_tables: Tables, today: date) -> list[Problem]:
     problems = list(find_duplicates(get_part_records(tables), ("id",)))
     for row_type in ROW_TYPES:
         if row_type not in PART_ROW_TYPES:
             problems += find_duplicates(tables[row_type].records, row_type.key_columns)
     return [
         *problems,
-        *find_duplicates(tables[PriceRow].records, ("url",)),
-        *find_unknown_references(tables),
+        *find_duplicates(tables[GameRow].records, ("name",), str.casefold),
+        *find_duplicate_links(tables),
+        *find_unknown_references(tables, published_tables),
+        *find_future_dates(tables, today),
         *find_unpriced_parts(tables),
         *find_apus_without_graphics(tables),
         *find_spelling_variants(tables, GPU_MODEL_COLUMNS),
@@ -68,10 +69,12 @@ def validate_tables(tables: Tables) -> list[Problem]:
     ]
 
 
-def find_duplicates(records: list[Record], columns: tuple[str, ...]) -> Iterator[Problem]:
-    first_records: dict[tuple[str | None, ...], Record] = {}
+def find_duplicates(
+    records: list[Record], columns: tuple[str, ...], normalise: Callable[[str], str] = str
+) -> Iterator[Problem]:
+    first_records: dict[tuple[str, ...], Record] = {}
     for record in records:
-        key = tuple(record.get_value(column) for column in columns)
+        key = tuple(normalise(record.get_value(column) or "") for column in columns)
         first_record = first_records.setdefault(key, record)
         if first_record is not record and all(key):
             yield record.build_problem(
@@ -81,18 +84,25 @@ def find_duplicates(records: list[Record], columns: tuple[str, ...]) -> Iterator
             )
 
 
-def find_unknown_references(tables: Tables) -> Iterator[Problem]:
-    for (row_type, column), target_types in REFERENCES.items():
-        targets = [tables[target_type] for target_type in target_types]
-        if not all(target.is_readable for target in targets):
-            continue
-        ids = {record.get_value("id") for target in targets for record in target.records}
-        target_name = target_types[0].table_name if len(targets) == 1 else "any part table"
+def find_duplicate_links(tables: Tables) -> Iterator[Problem]:
+    # A row with a mistyped part_id repeats its part's published link, and has its own error.
+    part_ids = get_part_ids(tables)
+    records = [
+        record for record in tables[PriceRow].records if record.get_value("part_id") in part_ids
+    ]
+    return find_duplicates(records, ("url",), lambda url: TRAILING_SLASH.sub("", url))
+
+
+def find_future_dates(tables: Tables, today: date) -> Iterator[Problem]:
+    # The curator's time zone can be a day ahead of UTC.
+    latest_date = today + timedelta(days=1)
+    for row_type, column in DATE_COLUMNS:
         for record in tables[row_type].records:
-            value = record.get_value(column)
-            if value and value not in ids:
+            value = getattr(record.row, column, None)
+            # ISO dates sort as text, also when they lack the month or the day.
+            if value and str(value) > latest_date.isoformat():
                 yield record.build_problem(
-                    column, f"Unknown reference: no such id in {target_name}"
+                    column, f"The date {value} is in the future. Check its year, month and day"
                 )
 
 

@@ -18,7 +18,7 @@ PUBLISHED_AT = datetime(2026, 10, 28, 9, tzinfo=UTC)
 
 
 def build_frozen_publication():
-    tables, _ = merge_import(load_directory(TABLES_DIRECTORY), stored_tables={})
+    tables = merge_import(load_directory(TABLES_DIRECTORY), {}, PUBLISHED_AT.date()).tables
     return build_publication(tables, affiliate_query="", published_at=PUBLISHED_AT)
 
 

@@ -11,6 +11,7 @@ from kitted.catalogue.files import ImportFile
 from kitted.catalogue.merging import merge_import
 from kitted.catalogue.problems import InvalidImportError
 from kitted.catalogue.publication import build_publication
+from kitted.catalogue.report import build_report
 from tests.catalogue.frozen_catalogue import (
     PUBLISHED_AT,
     TABLES_DIRECTORY,
@@ -59,6 +60,13 @@ def build_price_update(price_gbp, part_id=CPU_ID, encoding="utf-8"):
     return build_csv("prices", [row | {"price_gbp": price_gbp}], encoding)
 
 
+def build_gpu_removal():
+    return [
+        remove_rows("gpus", lambda row: row["id"] == GPU_ID),
+        remove_rows("tier_candidates", lambda row: row["part_id"] == GPU_ID),
+    ]
+
+
 def build_xlsx(rows_by_sheet):
     workbook = openpyxl.Workbook(write_only=True)
     for title, rows in rows_by_sheet.items():
@@ -71,12 +79,17 @@ def build_xlsx(rows_by_sheet):
 
 
 def merge_files(*files):
-    return merge_import(files, get_frozen_publication().source_tables)
+    return merge_import(files, get_frozen_publication().source_tables, PUBLISHED_AT.date())
 
 
 def import_files(*files, affiliate_query=""):
-    tables, _ = merge_files(*files)
-    return build_publication(tables, affiliate_query, PUBLISHED_AT)
+    return build_publication(merge_files(*files).tables, affiliate_query, PUBLISHED_AT)
+
+
+def report_import(*files):
+    merged = merge_files(*files)
+    publication = build_publication(merged.tables, "", PUBLISHED_AT)
+    return build_report(merged, publication, get_frozen_publication())
 
 
 def collect_problems(*files):

@@ -122,6 +122,12 @@ def test_link_must_be_plain_https(text):
         parse_https_url(text)
 
 
+def test_link_may_carry_another_as_a_query_value():
+    url = "https://network.example/go?to=https://shop.example/a"
+
+    assert parse_https_url(url) == url
+
+
 @pytest.mark.parametrize("text", ["=1+1", "+1", "-1", "@SUM(A1)", "'=1", "'Tis"])
 def test_cleaning_reverses_formula_escaping(text):
     assert clean_cell(escape_formula(text)) == text

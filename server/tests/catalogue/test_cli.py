@@ -46,6 +46,17 @@ def test_dry_run_writes_the_resulting_catalogue_without_publishing(first_version
     assert len(list_version_lines()) == 1
 
 
+def test_failed_dry_run_removes_the_previous_output(first_version, tmp_path):
+    output_path = tmp_path / "next.json"
+    output_path.touch()
+
+    run_command(
+        "publish", write_price_update(tmp_path, "free"), "--dry-run", "--output", output_path
+    )
+
+    assert not output_path.exists()
+
+
 @pytest.mark.parametrize(("options", "expected"), [([], (1, 1)), (["--confirm"], (0, 2))])
 def test_large_price_move_needs_confirm(first_version, tmp_path, options, expected):
     result = run_command("publish", write_price_update(tmp_path, "1.99"), *options)

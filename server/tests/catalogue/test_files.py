@@ -2,6 +2,7 @@ import io
 import zipfile
 from datetime import date
 
+import openpyxl
 import pytest
 
 from kitted.catalogue.files import MAX_ROW_COUNT, ImportFile, load_files
@@ -24,6 +25,16 @@ PRICE_HEADER = "part_id,price_gbp,checked_on,retailer_name,url"
 PRICE_LINE = f"{CPU_ID},160.50,2026-10-22,Scan,https://shop.example/cpu"
 
 
+def build_price_workbook(price, number_format):
+    workbook = openpyxl.Workbook()
+    workbook.active.append(PRICE_HEADER.split(","))
+    workbook.active.append(PRICE_LINE.split(","))
+    workbook.active.cell(2, 2, price).number_format = number_format
+    output = io.BytesIO()
+    workbook.save(output)
+    return ImportFile("prices.xlsx", output.getvalue())
+
+
 def import_price_text(text, name="prices.csv"):
     return find_part(import_files(ImportFile(name, text.encode())), CPU_ID).price_pence
 
@@ -33,6 +44,16 @@ def test_pound_sign_and_thousands_separator_are_read_in_each_encoding(encoding):
     publication = import_files(build_price_update("£1,299.99", encoding=encoding))
 
     assert find_part(publication, CPU_ID).price_pence == 129999
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "cp1252"])
+@pytest.mark.parametrize("retailer_name", ["Box™", "€160", "Café"])
+def test_text_without_a_byte_order_mark_is_decoded_exactly(retailer_name, encoding):
+    text = f"{PRICE_HEADER}\n{PRICE_LINE.replace('Scan', retailer_name)}"
+
+    publication = import_files(ImportFile("prices.csv", text.encode(encoding)))
+
+    assert find_part(publication, CPU_ID).retailer_name == retailer_name
 
 
 def test_accented_name_survives_windows_1252():
@@ -79,6 +100,39 @@ def test_workbook_number_and_date_cells_are_read():
     assert (part.price_pence, part.price_checked_on) == (1999, date(2026, 3, 2))
 
 
+@pytest.mark.parametrize("number_format", ["[$£-809]#,##0.00", '"£"0.00', "#,##0.00_€"])
+def test_workbook_price_formatted_as_pounds_is_read(number_format):
+    publication = import_files(build_price_workbook(199, number_format))
+
+    assert find_part(publication, CPU_ID).price_pence == 19900
+
+
+@pytest.mark.parametrize(
+    ("price", "number_format", "expected_cause"),
+    [
+        (199, "[$$-409]#,##0.00", "another currency"),
+        (199, "[$€-407] #,##0.00", "another currency"),
+        (199, '"$"0.00', "another currency"),
+        ("=100+99", "General", "no saved result"),
+        (169.83925, "0.00", "ROUND(…, 2)"),
+    ],
+)
+def test_invalid_workbook_price_names_the_cause(price, number_format, expected_cause):
+    [problem] = collect_problems(build_price_workbook(price, number_format))
+
+    assert expected_cause in problem.message
+
+
+def test_uncalculated_formula_in_an_optional_cell_is_rejected():
+    rows = read_rows("games")
+    rows[0]["frame_cap_fps"] = "=30*2"
+    sheet_rows = [list(rows[0]), *(list(row.values()) for row in rows)]
+
+    [problem] = collect_problems(build_xlsx({"games": sheet_rows}))
+
+    assert (problem.row, problem.column, problem.value) == (2, "frame_cap_fps", "=30*2")
+
+
 def test_workbook_problem_names_the_sheet_and_its_row_number():
     row = [CPU_ID, "free", "2026-03-02", "Scan", "https://shop.example/cpu"]
 
@@ -92,9 +146,9 @@ def test_workbook_problem_names_the_sheet_and_its_row_number():
 def test_unknown_sheet_and_column_are_ignored_with_warnings():
     prices = [[*PRICE_HEADER.split(","), "comment"], [*PRICE_LINE.split(","), "on offer"]]
 
-    _, warnings = merge_files(build_xlsx({"Notes": [["Call Scan"]], "prices": prices}))
+    merged = merge_files(build_xlsx({"Notes": [["Call Scan"]], "prices": prices}))
 
-    assert warnings == [
+    assert merged.warnings == [
         "book.xlsx [Notes] was ignored: it matches no table.",
         "book.xlsx [prices]: ignored columns comment.",
     ]
@@ -103,7 +157,8 @@ def test_unknown_sheet_and_column_are_ignored_with_warnings():
 @pytest.mark.parametrize(
     ("name", "text", "expected_cause"),
     [
-        ("prices.csv", "", "No header row"),
+        ("prices.csv", "", "The file is empty"),
+        ("prices.csv", "a,b", "No header row"),
         ("notes.csv", "a,b\n1,2", "Neither its name nor its header"),
         ("prices.xlsx", "not a workbook", "Not a readable .xlsx"),
         ("prices.numbers", "", "Save it as CSV or .xlsx"),

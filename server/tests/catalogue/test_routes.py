@@ -118,6 +118,29 @@ def test_dry_run_reports_without_publishing(curator_client):
     assert len(fetch_versions(curator_client)) == 1
 
 
+@pytest.mark.parametrize(
+    "options",
+    [{"params": {"dry_run": True}}, {"params": {"dry-run": True}}, {"data": {"dryRun": True}}],
+)
+def test_unknown_parameter_is_refused_without_publishing(curator_client, options):
+    files = {"files": ("prices.csv", build_price_update("160").content)}
+
+    response = curator_client.post(
+        "/curator/publish", files=files, headers=AUTHORIZATION, **options
+    )
+
+    assert (response.status_code, len(fetch_versions(curator_client))) == (422, 1)
+
+
+def test_restore_refuses_dry_run(curator_client):
+    report = upload_files(curator_client, build_price_update("160")).json()
+    path = f"/curator/versions/{report['previousVersion']}/restore?dryRun=true"
+
+    response = curator_client.post(path, headers=AUTHORIZATION)
+
+    assert (response.status_code, fetch_cpu_price(curator_client)) == (422, 16000)
+
+
 def test_preview_returns_the_resulting_catalogue_without_publishing(curator_client):
     response = upload_files(curator_client, build_price_update("160"), path="/curator/preview")
 
@@ -210,6 +233,13 @@ def test_workbook_that_inflates_past_the_limit_is_refused(curator_client):
 
 def test_docs_page_opens_without_the_token(create_client):
     assert "swagger-ui" in create_client(curator_token=TOKEN).get("/curator/docs").text
+
+
+def test_docs_schema_has_only_the_curator_routes_and_token(create_client):
+    schema = create_client(curator_token=TOKEN).get("/curator/openapi.json").json()
+
+    assert {path.split("/")[1] for path in schema["paths"]} == {"curator"}
+    assert list(schema["components"]["securitySchemes"]) == ["CuratorToken"]
 
 
 def test_openapi_declares_the_token_and_the_file_inputs(create_client):

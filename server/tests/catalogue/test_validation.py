@@ -2,6 +2,7 @@ import pytest
 
 from kitted.catalogue.merging import merge_import
 from kitted.catalogue.problems import InvalidImportError
+from tests.catalogue.frozen_catalogue import PUBLISHED_AT
 from tests.catalogue.imports import (
     APU_ID,
     CPU_ID,
@@ -75,6 +76,12 @@ def test_socket_spellings_are_the_same_socket(text):
         ("sources", "techspot_3176", "url", "http://review.example/"),
         ("games", "minecraft", "id", "Mine craft"),
         ("games", "minecraft", "id", "custom-minecraft"),
+        ("gpus", GPU_ID, "length_mm", "35.9"),
+        ("prices", CPU_ID, "url", "https://shop.example/ahttps://shop.example/a"),
+        ("prices", CPU_ID, "checked_on", "2026-10-30"),
+        ("sources", "techspot_3176", "published_on", "2026-11"),
+        ("games", "minecraft", "name", "FORTNITE"),
+        ("games", "minecraft", "aliases", "mc, mine"),
         ("games", "minecraft", "color", "green"),
         ("games", "minecraft", "icon", "Pick Axe"),
         ("tiers", "scout", "apu_id", ""),
@@ -118,10 +125,38 @@ def test_duplicate_measurement_is_rejected():
     assert message.startswith("Duplicate game_id and gpu_model and resolution")
 
 
-def test_two_parts_cannot_share_a_link():
-    [message] = collect_messages(edit_table("prices", GPU_ID, url=read_rows("prices")[0]["url"]))
+@pytest.mark.parametrize("suffix", ["", "/"])
+def test_two_parts_cannot_share_a_link(suffix):
+    url = read_rows("prices")[0]["url"] + suffix
+
+    [message] = collect_messages(edit_table("prices", GPU_ID, url=url))
 
     assert message == "Duplicate url: also in prices.csv, row 2"
+
+
+def test_mistyped_part_id_is_not_reported_as_a_duplicate_link():
+    [message] = collect_messages(edit_table("prices", CPU_ID, part_id="amd-ryzen-7600"))
+
+    assert message == "Unknown reference: no such id in any part table"
+
+
+def test_date_one_day_ahead_of_utc_is_accepted():
+    publication = import_files(edit_table("prices", CPU_ID, checked_on="2026-10-29"))
+
+    assert str(find_part(publication, CPU_ID).price_checked_on) == "2026-10-29"
+
+
+def test_date_before_2000_names_the_year():
+    assert collect_messages(edit_table("prices", CPU_ID, checked_on="22/10/1926")) == [
+        "Expected a date in 2000 or later. Check the year"
+    ]
+
+
+def test_references_to_a_replaced_table_are_grouped():
+    problems = collect_problems(build_csv("games", read_rows("games")[:1]))
+
+    [problem] = [problem for problem in problems if problem.file.startswith("gpu_results")]
+    assert "more rows: games.csv replaces the whole games table" in problem.message
 
 
 def test_part_without_a_price_is_rejected():
@@ -206,7 +241,7 @@ def test_each_resolution_needs_a_tier():
 
 def test_first_import_names_each_missing_table():
     with pytest.raises(InvalidImportError) as error_info:
-        merge_import([build_price_update("160")], stored_tables={})
+        merge_import([build_price_update("160")], {}, PUBLISHED_AT.date())
 
     assert [item.message for item in error_info.value.problems] == [
         "The first import needs every table"
