@@ -29,6 +29,9 @@ async function readSource(source) {
     return readFile(resolve(process.env.INIT_CWD ?? '.', source), 'utf8');
   }
   const response = await fetch(source, { signal: AbortSignal.timeout(FETCH_TIMEOUT_MS) });
+  if (response.status === 404) {
+    throw new Error("HTTP status 404. A catalogue's address is the API's and ends in /catalogue");
+  }
   if (!response.ok) throw new Error(`HTTP status ${response.status}`);
   return response.text();
 }

@@ -76,6 +76,7 @@ test.each([
   ['Usage:', () => runScript()],
   ['ENOENT', () => runScript(join(temporaryDirectory, 'missing.json'))],
   ['not a catalogue', () => checkContent({ version: 'report' })],
+  ['ends in /catalogue', () => checkResponse(404, {})],
   ['HTTP status 503', () => checkResponse(503, {})],
 ])('exits with 2 and reports "%s"', async (expected, run) => {
   expect(await run()).toMatchObject({ exitCode: 2, stderr: expect.stringContaining(expected) });
