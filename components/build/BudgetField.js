@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Platform } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -14,7 +14,7 @@ const ERRORS = {
   out_of_range: `Type an amount from ${formatPounds(MIN_BUDGET_PENCE)} to ${formatPounds(MAX_BUDGET_PENCE)}.`,
 };
 
-export default function BudgetField() {
+function BudgetField() {
   const dispatch = useDispatch();
   const budgetPence = useSelector(selectBudgetPence);
   const [text, setText] = useState(budgetPence === null ? '' : String(budgetPence / 100));
@@ -44,3 +44,5 @@ export default function BudgetField() {
     />
   );
 }
+
+export default memo(BudgetField);

@@ -1,7 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { useIsCompact, useIsStacked } from '../../hooks/useLayoutDensity';
+import { selectIsCaseSelected } from '../../store/draftSelectors';
 import { layoutStyles } from '../../styles/layoutStyles';
 import { palette } from '../../styles/theme';
 import { describeFailureReason, describeGpuSwap } from '../../utils/describeFit';
@@ -27,8 +29,9 @@ function getBadge({ status, gpuSwap }) {
 }
 
 /** @param {{option: import('../../recommender/getCaseOptions').CaseOption}} props */
-function CaseCard({ option, games, resolution, isSelected, onChange }) {
+function CaseCard({ option, games, resolution, onChange }) {
   const { casePart, recommendation, alternative } = option;
+  const isSelected = useSelector((state) => selectIsCaseSelected(state, casePart.id));
   const isCompact = useIsCompact();
   const isStacked = useIsStacked();
   const doesFit = recommendation.status === 'ok';

@@ -40,13 +40,15 @@ export default function GameGrid({ games, header, emptyState }) {
       key={columnCount}
       data={games}
       numColumns={columnCount}
+      // Keys by position let a search reuse the mounted tiles instead of creating new ones.
+      keyExtractor={(_game, index) => String(index)}
       renderItem={renderTile}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}
-      initialNumToRender={5}
-      maxToRenderPerBatch={3}
-      windowSize={4}
+      initialNumToRender={4}
+      maxToRenderPerBatch={2}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useDraftActions, useDraftSelector } from '../../hooks/useDraft';
@@ -6,6 +6,10 @@ import { selectGames } from '../../store/draftSelectors';
 import { GUTTER, MIN_TOUCH_SIZE } from '../../styles/theme';
 import Chip from '../ui/Chip';
 import Typography from '../ui/Typography';
+
+const GameChip = memo(function GameChip({ game, onSelectedChange }) {
+  return <Chip label={game.name} isRemovable onPress={() => onSelectedChange(game.id, false)} />;
+});
 
 /** Keeps its height when empty, so that the grid does not move under the first tap. */
 export default function SelectedGameChips() {
@@ -29,12 +33,7 @@ export default function SelectedGameChips() {
         </Typography>
       )}
       {games.map((game) => (
-        <Chip
-          key={game.id}
-          label={game.name}
-          isRemovable
-          onPress={() => setGameSelected(game.id, false)}
-        />
+        <GameChip key={game.id} game={game} onSelectedChange={setGameSelected} />
       ))}
     </ScrollView>
   );

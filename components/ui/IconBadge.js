@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { applyOpacity, palette } from '../../styles/theme';
 import Icon from './Icon';
 
 /** An icon in a rounded square, tinted with `color` or, with `isSolid`, filled with it. */
-export default function IconBadge({ icon, color = palette.link, size = 36, isSolid = false }) {
+function IconBadge({ icon, color = palette.link, size = 36, isSolid = false }) {
   const backgroundColor = isSolid ? color : applyOpacity(color, 0.14);
   return (
     <View
@@ -17,6 +18,8 @@ export default function IconBadge({ icon, color = palette.link, size = 36, isSol
     </View>
   );
 }
+
+export default memo(IconBadge);
 
 const styles = StyleSheet.create({
   badge: { alignItems: 'center', justifyContent: 'center' },

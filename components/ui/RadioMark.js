@@ -1,14 +1,17 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { palette } from '../../styles/theme';
 
-export default function RadioMark({ isSelected }) {
+function RadioMark({ isSelected }) {
   return (
     <View style={[styles.ring, isSelected && styles.selectedRing]}>
       {isSelected && <View style={styles.dot} />}
     </View>
   );
 }
+
+export default memo(RadioMark);
 
 const styles = StyleSheet.create({
   ring: {

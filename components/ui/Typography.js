@@ -1,15 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { palette, textStyles } from '../../styles/theme';
 
 /** Text in one of the theme's `textStyles`. `tone` is a `palette` key. */
-export default function Typography({
-  variant = 'body',
-  tone = 'text',
-  headingLevel,
-  style,
-  ...textProps
-}) {
+function Typography({ variant = 'body', tone = 'text', headingLevel, style, ...textProps }) {
   return (
     <Text
       role={headingLevel ? 'heading' : undefined}
@@ -19,6 +14,8 @@ export default function Typography({
     />
   );
 }
+
+export default memo(Typography);
 
 const variantStyles = StyleSheet.create({ ...textStyles });
 const toneStyles = StyleSheet.create(

@@ -1,0 +1,47 @@
+import { TIER_APPEARANCE } from '../../constants/tierAppearance';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useDraftActions, useDraftSelector } from '../../hooks/useDraft';
+import { meetsResolution, resolveTier } from '../../recommender/resolveTier';
+import { selectInput } from '../../store/draftSelectors';
+import ScrollContent from '../layout/ScrollContent';
+import Notice from '../ui/Notice';
+import Typography from '../ui/Typography';
+import BudgetField from './BudgetField';
+import ResolutionControl from './ResolutionControl';
+import TargetSwitches from './TargetSwitches';
+import TierSelector from './TierSelector';
+
+export default function TargetsForm() {
+  const { catalogueIndex } = useCatalogue();
+  const input = useDraftSelector(selectInput);
+  const { changeInput } = useDraftActions();
+  const tier = resolveTier(catalogueIndex, input);
+
+  return (
+    <ScrollContent>
+      <Typography variant="overline" tone="tertiary" headingLevel={2}>
+        Screen resolution
+      </Typography>
+      <ResolutionControl
+        value={input.resolution}
+        onChange={(resolution) => changeInput({ resolution })}
+      />
+      <TargetSwitches catalogueIndex={catalogueIndex} input={input} onChange={changeInput} />
+      <Typography variant="overline" tone="tertiary" headingLevel={2}>
+        Budget and tier
+      </Typography>
+      <BudgetField />
+      <TierSelector catalogueIndex={catalogueIndex} input={input} onChange={changeInput} />
+      {!meetsResolution(catalogueIndex, tier, input.resolution) && (
+        <Notice
+          tone="warning"
+          message={`${TIER_APPEARANCE[tier].name} is built for ${catalogueIndex.tierRules[tier].targetResolution}, so demanding games will run slower at ${input.resolution}. We’ll show you the framerates before you buy.`}
+        />
+      )}
+      <Typography variant="caption" tone="tertiary">
+        The bold price is today’s estimate for your choices. “From” is the tier’s starting price,
+        which today’s part prices can exceed.
+      </Typography>
+    </ScrollContent>
+  );
+}
