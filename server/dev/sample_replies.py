@@ -1,41 +1,54 @@
 """The fake chat model's replies. `build` is the JSON from `describe_build`, parsed."""
 
+import math
 import re
+from decimal import Decimal
 from typing import Any
 
 BuildData = dict[str, Any]
 
 SAMPLE_NOTICE = "_Sample reply: no AI model is connected._"
-REFRESH_RATES_HZ = (60, 144, 165, 240)
+EXTRAS_SECTION = "**What else you\N{RIGHT SINGLE QUOTATION MARK}ll need**"
 
 
 def get_part_name(build: BuildData, category: str) -> str:
     return f"**{build['parts'][category]['name']}**"
 
 
-def get_known_framerates(build: BuildData) -> list[int]:
-    return [row["fps"] for row in build["framerates"] if row["fps"] is not None]
+def format_total(build: BuildData) -> str:
+    """Return the total in whole pounds, rounded half up as in the app."""
+    pounds = Decimal(re.sub(r"[£,]", "", build["total"]))
+    return f"£{math.floor(pounds + Decimal('0.5')):,}"
 
 
-def describe_power(build: BuildData) -> str:
+def list_power_figures(build: BuildData) -> str:
     power = build["checks"]["power"]
-    verdict = "is big enough" if power["isPassed"] else "does not pass the power check"
     return (
-        f"Your power supply, the {get_part_name(build, 'psu')}, {verdict}.\n\n"
-        f"- The parts draw about **{power['drawW']:g} W** under load.\n"
-        f"- With a safety margin, they need **{power['requiredW']:g} W**.\n"
-        f"- It supplies **{power['psuW']:g} W**."
+        f"- The parts draw about **{power['drawW']:.0f} W** under load.\n"
+        f"- With half as much again in reserve, they need **{math.ceil(power['requiredW'])} W**.\n"
+        f"- The power supply gives **{power['psuW']:.0f} W**."
     )
 
 
-def describe_framerates(build: BuildData) -> str:
+def describe_power(build: BuildData) -> str:
+    is_passed = build["checks"]["power"]["isPassed"]
+    verdict = "is big enough" if is_passed else "does not pass the power check"
+    heading = f"Your power supply, the {get_part_name(build, 'psu')}, {verdict}."
+    return f"{heading}\n\n{list_power_figures(build)}"
+
+
+def list_framerates(build: BuildData) -> str:
     lines = [
         f"- {row['game']}: "
         + ("no benchmark data" if row["fps"] is None else f"**~{row['fps']} fps**")
         for row in build["framerates"]
     ]
     heading = f"Here is what to expect at {build['resolution']}:"
-    return "\n\n".join([heading, "\n".join(lines), "Around 60 fps feels smooth in most games."])
+    return "\n".join([heading, "", *lines])
+
+
+def describe_framerates(build: BuildData) -> str:
+    return f"{list_framerates(build)}\n\nAround 60 fps feels smooth in most games."
 
 
 def describe_fit(build: BuildData) -> str:
@@ -51,27 +64,38 @@ def describe_fit(build: BuildData) -> str:
 
 
 def describe_upgrades(build: BuildData) -> str:
-    power = build["checks"]["power"]
     first_step = (
         f"Replacing the graphics card, the {get_part_name(build, 'gpu')}, usually helps games most."
         if build["parts"]["gpu"]
         else "Adding a graphics card would help games most."
     )
     return (
-        f"{first_step} Your {power['psuW']:g} W power supply has "
-        f"**{power['psuW'] - power['requiredW']:g} W** more than this build needs.\n\n"
+        f"{first_step} A faster card may need a bigger power supply. At the moment:\n\n"
+        f"{list_power_figures(build)}\n\n"
         "Choose a higher tier in the Build tab to see the price and the framerates."
     )
 
 
 def describe_monitor(build: BuildData) -> str:
-    advice = f"Look for a **{build['resolution']}** monitor with adaptive sync"
-    framerates = get_known_framerates(build)
-    if not framerates:
-        return f"{advice}."
-    highest_fps = max(framerates)
-    rate_hz = next((rate for rate in REFRESH_RATES_HZ if rate >= highest_fps), REFRESH_RATES_HZ[-1])
-    return f"{advice} and **{rate_hz} Hz**. Your fastest game runs at about {highest_fps} fps."
+    advice = f"Look for a **{build['resolution']}** monitor with adaptive sync."
+    if all(row["fps"] is None for row in build["framerates"]):
+        return advice
+    # The refresh rate is the app's to suggest, so that the two cannot disagree.
+    return (
+        f"{advice} {list_framerates(build)}\n\n"
+        f"{EXTRAS_SECTION}, on the page for this build, gives the refresh rate to match."
+    )
+
+
+def describe_extras(build: BuildData) -> str:
+    return (
+        f"The **{format_total(build)}** covers the PC's parts. You will also need:\n\n"
+        f"- A **{build['resolution']}** monitor\n"
+        "- Windows 11, and a USB stick to install it from\n"
+        "- A keyboard and a mouse\n"
+        "- A cross-head screwdriver\n\n"
+        f"{EXTRAS_SECTION}, on the page for this build, has the full list."
+    )
 
 
 def describe_assembly(build: BuildData) -> str:
@@ -94,8 +118,8 @@ def describe_overview(build: BuildData) -> str:
     graphics = get_part_name(build, "gpu") if build["parts"]["gpu"] else "its integrated graphics"
     return (
         f"This {build['tier'].title()} build pairs the {get_part_name(build, 'cpu')} with "
-        f"{graphics}, for about **{build['total']}** in all.\n\n"
-        "Ask me about power, framerates, fit, upgrades, a monitor or putting it together."
+        f"{graphics}, for about **{format_total(build)}** in all.\n\n"
+        "Ask me about power, framerates, fit, upgrades, extras or putting it together."
     )
 
 
@@ -103,6 +127,7 @@ def describe_overview(build: BuildData) -> str:
 TOPICS = (
     (r"upgrad|future|later", describe_upgrades),
     (r"monitor|screen|display|hz\b", describe_monitor),
+    (r"what else|anything else|extras?\b|accessor|keyboard|mouse|windows", describe_extras),
     (r"assembl|together|install|tools?\b|myself|to build\b", describe_assembly),
     (r"power\b|psu|watt", describe_power),
     (r"fits?\b|case\b|clearance|room\b", describe_fit),
