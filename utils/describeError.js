@@ -8,6 +8,7 @@ const ERROR_MESSAGES = {
   timeout: 'Kitted took too long to answer. Check your internet connection, then try again.',
   storage_error: DEVICE_WRITE_FAILURE,
   invalid_code: 'That code is wrong or has expired. Type it again, or send a new one.',
+  unusable_code: 'That code has expired, or there were too many wrong tries. Send a new code.',
   invalid_request: 'We couldn’t accept that. Check it for typing mistakes, then try again.',
   mail_unavailable: 'We couldn’t send the email. Check the address, then try again shortly.',
 };

@@ -21,7 +21,7 @@ export default function CodeStep({ email, sentAtMs, onResent, onChangeEmail }) {
 
   function handleFailure(failure) {
     // The field is full, so it would refuse the next code.
-    if (failure.code === 'invalid_code') setCode('');
+    if (failure.status === 401) setCode('');
     setError(describeError(getErrorCode(failure), failure.retryAfterSeconds));
   }
 

@@ -33,22 +33,29 @@ async def store_code(session: AsyncSession, email: str, code: str) -> None:
 async def redeem_code(session: AsyncSession, email: str, code: str, max_attempts: int) -> None:
     """Use one attempt and raise a 401, or delete the email's codes in an open transaction."""
     valid_codes = await _get_valid_codes(session, email)
-    if not valid_codes or not await _claim_attempt(session, valid_codes[0].id, max_attempts):
-        raise ApiError(401, "invalid_code", UNUSABLE_CODE_MESSAGE)
+    if not valid_codes:
+        raise _create_unusable_code_error()
+    attempt_number = await _claim_attempt(session, valid_codes[0].id, max_attempts)
+    if attempt_number is None:
+        raise _create_unusable_code_error()
     # The attempt is committed before the comparison, so that a 401 cannot roll it back.
     await session.commit()
     code_id = await asyncio.to_thread(_find_code_id, valid_codes, code)
-    if code_id is None:
+    if code_id is None and attempt_number < max_attempts:
         raise ApiError(401, "invalid_code", WRONG_CODE_MESSAGE)
     # Of several parallel requests with the right code, only one deletes its row.
-    if code_id not in await delete_codes(session, email):
-        raise ApiError(401, "invalid_code", UNUSABLE_CODE_MESSAGE)
+    if code_id is None or code_id not in await delete_codes(session, email):
+        raise _create_unusable_code_error()
 
 
 async def delete_codes(session: AsyncSession, email: str) -> Sequence[int]:
     """Delete every code of `email` and return their ids."""
     statement = delete(SignInCode).where(SignInCode.email == email).returning(SignInCode.id)
     return (await session.scalars(statement)).all()
+
+
+def _create_unusable_code_error() -> ApiError:
+    return ApiError(401, "unusable_code", UNUSABLE_CODE_MESSAGE)
 
 
 async def _get_valid_codes(session: AsyncSession, email: str) -> Sequence[SignInCode]:
@@ -61,14 +68,15 @@ async def _get_valid_codes(session: AsyncSession, email: str) -> Sequence[SignIn
     return (await session.scalars(statement)).all()
 
 
-async def _claim_attempt(session: AsyncSession, code_id: int, max_attempts: int) -> bool:
-    claimed_id = await session.scalar(
+async def _claim_attempt(session: AsyncSession, code_id: int, max_attempts: int) -> int | None:
+    """Return the attempt's number, from 1, or None if `max_attempts` have been used."""
+    attempt_number: int | None = await session.scalar(
         update(SignInCode)
         .where(SignInCode.id == code_id, SignInCode.attempt_count < max_attempts)
         .values(attempt_count=SignInCode.attempt_count + 1)
-        .returning(SignInCode.id)
+        .returning(SignInCode.attempt_count)
     )
-    return claimed_id is not None
+    return attempt_number
 
 
 def _find_code_id(valid_codes: Sequence[SignInCode], code: str) -> int | None:

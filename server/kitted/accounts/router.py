@@ -24,7 +24,10 @@ async def request_code(
 async def verify_code(
     body: CodeVerification, session: DatabaseSession, settings: AppSettings
 ) -> Session:
-    """Exchange a code for a session, creating the account if needed. Errors: 401 `invalid_code`."""
+    """Exchange a code for a session, creating the account if needed.
+
+    Errors: 401 `invalid_code` if another attempt can succeed, otherwise 401 `unusable_code`.
+    """
     return await service.sign_in(session, settings, body.email, body.code)
 
 

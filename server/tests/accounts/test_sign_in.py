@@ -16,6 +16,7 @@ from tests.support.api import (
 )
 
 INVALID_CODE = (401, "invalid_code")
+UNUSABLE_CODE = (401, "unusable_code")
 
 
 def use_attempts(client, code, attempt_count):
@@ -67,7 +68,7 @@ def test_verify_rejects_wrong_code(client):
 
 
 def test_verify_rejects_code_of_another_email(client):
-    assert get_error(verify_code(client, request_code(client), OTHER_EMAIL)) == INVALID_CODE
+    assert get_error(verify_code(client, request_code(client), OTHER_EMAIL)) == UNUSABLE_CODE
 
 
 def test_code_works_once(client):
@@ -102,6 +103,14 @@ def test_code_allows_five_attempts(client, failed_count, expected_status):
     assert verify_code(client, code).status_code == expected_status
 
 
+def test_last_wrong_attempt_reports_the_code_as_unusable(client):
+    wrong_code = get_wrong_code(request_code(client))
+
+    errors = [get_error(verify_code(client, wrong_code)) for _ in range(6)]
+
+    assert errors == [INVALID_CODE] * 4 + [UNUSABLE_CODE] * 2
+
+
 def test_50_parallel_guesses_use_five_attempts(client, monkeypatch):
     wrong_code = get_wrong_code(request_code(client))
     compared_codes = []
@@ -123,7 +132,7 @@ def test_valid_codes_share_the_attempts(client):
     older_code, newer_code = request_code(client), request_code(client)
     use_attempts(client, newer_code, 5)
 
-    assert get_error(verify_code(client, older_code)) == INVALID_CODE
+    assert get_error(verify_code(client, older_code)) == UNUSABLE_CODE
 
 
 def test_new_request_grants_new_attempts(client):
@@ -136,7 +145,7 @@ def test_sign_in_consumes_every_code(client):
     older_code, newer_code = request_code(client), request_code(client)
     verify_code(client, older_code)
 
-    assert get_error(verify_code(client, newer_code)) == INVALID_CODE
+    assert get_error(verify_code(client, newer_code)) == UNUSABLE_CODE
 
 
 def test_mail_failure_gives_503(client, mailer):
@@ -153,4 +162,4 @@ def test_mail_failure_grants_no_attempts(client, mailer):
     mailer.error = MailError("refused")
     client.post("/auth/request", json={"email": EMAIL})
 
-    assert get_error(verify_code(client, code)) == INVALID_CODE
+    assert get_error(verify_code(client, code)) == UNUSABLE_CODE
