@@ -4,19 +4,24 @@ import { useSelector } from 'react-redux';
 
 import { selectDraft, selectDraftBuild } from '../store/draftSelectors';
 import { useDraftSelector } from './useDraft';
-import { useDraftSavedBuildId } from './useDraftSavedBuildId';
+import { useDraftSaveState } from './useDraftSaveState';
 import { useSavedBuild, useSavedBuilds } from './useSavedBuilds';
+
+function getDraftName(editOrigin, isUnsaved) {
+  if (!editOrigin) return 'Unsaved build';
+  return isUnsaved ? `Unsaved changes to ${editOrigin.name}` : `Editing ${editOrigin.name}`;
+}
 
 /** Returns the draft's content with a summary's fields, or null if it is unfinished or saved. */
 function useUnsavedBuild() {
   const { id, input, editOrigin } = useSelector(selectDraft);
   const content = useDraftSelector(selectDraftBuild);
-  const savedBuildId = useDraftSavedBuildId();
+  const { savedBuildId, isUnsaved } = useDraftSaveState();
   if (!content || !input.caseId || savedBuildId) return null;
   return {
     ...content,
     id,
-    name: editOrigin ? `Unsaved changes to ${editOrigin.name}` : 'Unsaved build',
+    name: getDraftName(editOrigin, isUnsaved),
     resolution: input.resolution,
     caseSpecs: content.parts.case.specs,
     hasGpu: Boolean(content.parts.gpu),

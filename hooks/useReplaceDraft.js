@@ -25,7 +25,9 @@ export function useReplaceDraft() {
 
   async function replaceDraft({ input, games = [], editOrigin = null }) {
     const gameIds = [...new Set(await Promise.all(games.map(getLocalGameId)))];
-    dispatch(draftReplaced(input ? { input: { ...input, gameIds }, editOrigin } : {}));
+    const localInput = { ...input, gameIds };
+    const localOrigin = editOrigin && { ...editOrigin, input: localInput };
+    dispatch(draftReplaced(input ? { input: localInput, editOrigin: localOrigin } : {}));
     navigation.navigate('BuildTab', { state: createBuildStackState(input ? 'Result' : 'Games') });
   }
 

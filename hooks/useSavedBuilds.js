@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
+import { useDispatch } from 'react-redux';
 
 import { getSavedBuild, listBuildSummaries } from '../services/database/buildRepository';
+import { buildRenamed } from '../store/draftSlice';
 import { useRuntime } from './useRuntime';
 import { useUserDataQuery } from './useUserDataQuery';
 
@@ -21,9 +23,13 @@ export function useSaveBuild() {
   return useMutation({ mutationFn: useRuntime().buildService.saveBuild });
 }
 
-/** Mutation from `{id, name}` to the renamed build. */
+/** Mutation from `{id, name}` to `{build, previousUpdatedAt}`. An edit in progress follows it. */
 export function useRenameBuild() {
-  return useMutation({ mutationFn: useRuntime().buildService.renameBuild });
+  const dispatch = useDispatch();
+  return useMutation({
+    mutationFn: useRuntime().buildService.renameBuild,
+    onSuccess: (result) => dispatch(buildRenamed(result)),
+  });
 }
 
 /** Mutation from a build's id to its copy. */

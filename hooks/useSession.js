@@ -1,19 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useSelector } from 'react-redux';
 
+import { getSignOutImpact } from '../services/account/getSignOutImpact';
 import { requestSignInCode } from '../services/api/authApi';
-import { getCurrentOwnerId } from '../services/database/accountRepository';
-import { listPendingIds } from '../services/database/buildRepository';
-import { countConflicts } from '../services/database/conflictRepository';
+import { selectDraft } from '../store/draftSelectors';
+import { draftReplaced } from '../store/draftSlice';
 import { selectSession } from '../store/sessionSlice';
 import { useRuntime } from './useRuntime';
 
-async function countUnsyncedData(connection) {
-  const ownerId = await getCurrentOwnerId(connection);
-  return {
-    unsyncedCount: (await listPendingIds(connection, ownerId)).length,
-    conflictCount: await countConflicts(connection, ownerId),
-  };
+function readSignOutImpact({ database, store }) {
+  return database.read((connection) => getSignOutImpact(connection, selectDraft(store.getState())));
 }
 
 /**
@@ -38,20 +34,30 @@ export function useVerifyCode() {
   return useMutation({ mutationFn: useRuntime().sessionManager.signIn });
 }
 
-/** Mutation that tries a last sync, and resolves to the `{unsyncedCount, conflictCount}` left. */
+/** Mutation that tries a last sync, and resolves to the `SignOutImpact`. */
 export function usePrepareSignOut() {
-  const { database, syncEngine } = useRuntime();
+  const runtime = useRuntime();
   return useMutation({
     mutationFn: async () => {
-      await syncEngine.requestSync();
-      return database.read(countUnsyncedData);
+      await runtime.syncEngine.requestSync();
+      return readSignOutImpact(runtime);
     },
   });
 }
 
-/** Mutation that removes the account's data from the device. Run `usePrepareSignOut` first. */
+/**
+ * Mutation that removes the account's data from the device, including a draft that holds one of
+ * its builds. Run `usePrepareSignOut` first.
+ */
 export function useSignOut() {
-  return useMutation({ mutationFn: useRuntime().sessionManager.signOut });
+  const runtime = useRuntime();
+  return useMutation({
+    mutationFn: async () => {
+      const { isAccountDraft } = await readSignOutImpact(runtime);
+      await runtime.sessionManager.signOut();
+      if (isAccountDraft) runtime.store.dispatch(draftReplaced({}));
+    },
+  });
 }
 
 /** Mutation that deletes the account on the server and keeps its builds as guest builds. */

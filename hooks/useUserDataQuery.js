@@ -1,9 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import { useSelector } from 'react-redux';
 
-import { GUEST_OWNER_ID } from '../services/database/accountRepository';
 import { USER_DATA_KEY } from '../services/queryKeys';
-import { selectSession } from '../store/sessionSlice';
+import { useOwnerId } from './useOwnerId';
 import { useRuntime } from './useRuntime';
 
 /**
@@ -15,7 +13,7 @@ import { useRuntime } from './useRuntime';
  */
 export function useUserDataQuery(key, readData) {
   const { database } = useRuntime();
-  const ownerId = useSelector((state) => selectSession(state)?.userId ?? GUEST_OWNER_ID);
+  const ownerId = useOwnerId();
   return useQuery({
     queryKey: [...USER_DATA_KEY, ownerId, ...key],
     queryFn: () => database.read((connection) => readData(connection, ownerId)),

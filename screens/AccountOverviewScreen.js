@@ -1,4 +1,5 @@
 import AboutCard from '../components/account/AboutCard';
+import AccountDeletionNotice from '../components/account/AccountDeletionNotice';
 import DeleteAccountRow from '../components/account/DeleteAccountRow';
 import ProfileCard from '../components/account/ProfileCard';
 import SignInCard from '../components/account/SignInCard';
@@ -17,6 +18,7 @@ export default function AccountOverviewScreen({ navigation }) {
   return (
     <ScreenFrame title="Account">
       <ScrollContent>
+        <AccountDeletionNotice />
         {hasAccount ? <ProfileCard onSignIn={openSignIn} /> : <SignInCard onSignIn={openSignIn} />}
         <UploadOffer />
         <Typography variant="overline" tone="tertiary" headingLevel={2}>

@@ -12,7 +12,9 @@ import { useChatMessages, useRetryMessage, useSendMessage } from '../hooks/useCh
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useIsCompact } from '../hooks/useLayoutDensity';
+import { useOwnerId } from '../hooks/useOwnerId';
 import { GUTTER, palette } from '../styles/theme';
+import { filterByConfiguration, getConfiguration } from '../utils/buildConfiguration';
 import { createBuildSummary } from '../utils/createBuildSummary';
 import { displayWriteFailure } from '../utils/displayWriteFailure';
 import { suggestQuestions } from '../utils/suggestQuestions';
@@ -24,6 +26,7 @@ export default function AssistantScreen({ navigation }) {
   const messagesQuery = useChatMessages(attachment?.id);
   const sendMessage = useSendMessage();
   const retryMessage = useRetryMessage();
+  const ownerId = useOwnerId();
   const isOnline = useIsOnline();
   const isCompact = useIsCompact();
   const isThreadCramped = useIsKeyboardVisible() && isCompact;
@@ -70,11 +73,14 @@ export default function AssistantScreen({ navigation }) {
       );
     }
     if (!isReady) return <Skeleton label="Opening the chat" />;
+    const configuration = getConfiguration(build);
+    const suggestions = suggestQuestions(build, filterByConfiguration(messages, configuration));
     return (
       <Conversation
         key={build.id}
         messages={messages}
-        suggestions={isThreadCramped ? [] : suggestQuestions(build, messages)}
+        configuration={configuration}
+        suggestions={isThreadCramped ? [] : suggestions}
         isSendDisabled={isSendDisabled}
         onAsk={(text) => sendMessage.mutate(createMessage(text), WRITE_OPTIONS)}
         onRetry={retryQuestion}
@@ -87,6 +93,8 @@ export default function AssistantScreen({ navigation }) {
       title="Assistant"
       footer={
         <Composer
+          // Unsent text must not pass from one account to the next.
+          key={ownerId}
           isDisabled={!isOnline || hasNoBuilds}
           isSendDisabled={isSendDisabled}
           onSend={(text) => sendMessage.mutateAsync(createMessage(text))}

@@ -4,12 +4,20 @@ import { randomUUID } from 'expo-crypto';
 import { sessionChanged } from './sessionSlice';
 
 /**
+ * @typedef {object} EditOrigin The saved build being edited.
+ * @property {string} id
+ * @property {string} name
+ * @property {string} updatedAt The version that saving may overwrite.
+ * @property {import('../recommender/types').BuildInput} input The draft's input when editing began.
+ */
+
+/**
  * @typedef {object} Draft The build in progress.
  * @property {string} id The id of its chat thread, which moves to the build that saving creates.
  * @property {import('../recommender/types').BuildInput} input
  * @property {number | null} budgetPence
- * @property {{id: string, name: string, updatedAt: string} | null} editOrigin The saved build being edited.
- * @property {string | null} savedBuildId The saved build with this input, until the input changes.
+ * @property {EditOrigin | null} editOrigin
+ * @property {string | null} savedBuildId The build that the draft was saved as, until the input changes.
  */
 
 /** @returns {Draft} */
@@ -46,6 +54,12 @@ const draftSlice = createSlice({
       prepare: (fields) => ({ payload: { ...createDraft(), ...fields } }),
       reducer: (draft, { payload }) => ({ ...payload, budgetPence: draft.budgetPence }),
     },
+    // An origin that was already outdated stays so, or saving would overwrite another device's edit.
+    buildRenamed({ editOrigin }, { payload: { build, previousUpdatedAt } }) {
+      if (editOrigin?.id !== build.id || editOrigin.updatedAt !== previousUpdatedAt) return;
+      editOrigin.name = build.name;
+      editOrigin.updatedAt = build.updatedAt;
+    },
     // The chat thread moved to the saved build, so later changes start another.
     draftSaved: {
       prepare: (savedBuildId) => ({ payload: { savedBuildId, id: randomUUID() } }),
@@ -60,5 +74,6 @@ const draftSlice = createSlice({
   },
 });
 
-export const { budgetChanged, draftReplaced, draftSaved, inputChanged } = draftSlice.actions;
+export const { budgetChanged, buildRenamed, draftReplaced, draftSaved, inputChanged } =
+  draftSlice.actions;
 export const draftReducer = draftSlice.reducer;

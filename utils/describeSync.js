@@ -1,6 +1,6 @@
 import { palette } from '../styles/theme';
+import { describeConfiguration, getConfiguration } from './buildConfiguration';
 import { formatRelativeDay } from './formatDate';
-import { formatCount, formatList } from './formatText';
 
 const MINUTE_MS = 60_000;
 
@@ -33,8 +33,11 @@ export function describeRejection(rejectionCode) {
 }
 
 /** Explains what happened to the losing edit of a `Conflict`. */
-export function describeConflict({ name, kind }) {
-  return `“${name}” ${CONFLICT_OUTCOMES[kind]}`;
+export function describeConflict({ name, kind, losingRecord }) {
+  const outcome = `“${name}” ${CONFLICT_OUTCOMES[kind]}`;
+  if (losingRecord.deleted) return outcome;
+  const configuration = describeConfiguration(getConfiguration(losingRecord));
+  return `${outcome} Yours was “${losingRecord.name}”, ${configuration}.`;
 }
 
 /** "Synced just now", "Synced 5 min ago" or "Synced yesterday" */
@@ -50,14 +53,4 @@ export function describeLastSync(lastSyncedAt) {
   if (!lastSyncedAt) return 'Not synced yet';
   const time = new Date(lastSyncedAt).toLocaleTimeString('en-GB', { timeStyle: 'short' });
   return `Last synced ${formatRelativeDay(lastSyncedAt)}, ${time}`;
-}
-
-/** Warns of what signing out would discard, or returns null if everything is on the server. */
-export function describeSignOutLoss({ unsyncedCount, conflictCount }) {
-  const losses = [
-    unsyncedCount > 0 && `unsynced changes to ${formatCount(unsyncedCount, 'build')}`,
-    conflictCount > 0 && `your side of ${formatCount(conflictCount, 'conflict')}`,
-  ].filter(Boolean);
-  if (losses.length === 0) return null;
-  return `If you sign out now, you’ll lose ${formatList(losses)}. Check Saved first to keep your work.`;
 }

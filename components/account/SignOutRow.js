@@ -1,21 +1,28 @@
+import { useSelector } from 'react-redux';
+
 import { DEVICE_WRITE_FAILURE } from '../../constants/notices';
-import { usePrepareSignOut, useSignOut } from '../../hooks/useSession';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePrepareSignOut, useSession, useSignOut } from '../../hooks/useSession';
+import { selectHasEditChanges } from '../../store/draftSelectors';
 import { palette } from '../../styles/theme';
-import { describeSignOutLoss } from '../../utils/describeSync';
+import { describeSignOut } from '../../utils/describeSignOut';
 import { displayToast } from '../../utils/displayToast';
 import { displayWriteFailure } from '../../utils/displayWriteFailure';
 import ConfirmDialog from '../ui/ConfirmDialog';
 import ListRow from '../ui/ListRow';
 
-const SYNCING_MESSAGE = 'Syncing your builds first…';
-const SYNCED_MESSAGE =
-  'Your builds are safe in your account, and come back when you sign in. Assistant chats will be deleted from this device.';
+const SYNCING_DESCRIPTION = { hasLoss: false, message: 'Syncing your builds first…' };
 
 /** Its dialog is open from the last sync until the user signs out or cancels. */
 export default function SignOutRow() {
   const preparation = usePrepareSignOut();
   const signOut = useSignOut();
-  const lossWarning = preparation.isSuccess ? describeSignOutLoss(preparation.data) : null;
+  const isOnline = useIsOnline();
+  const isExpired = useSession().status === 'expired';
+  const hasEditChanges = useSelector(selectHasEditChanges);
+  const { hasLoss, message } = preparation.isSuccess
+    ? describeSignOut(preparation.data, { isOnline, isExpired, hasEditChanges })
+    : SYNCING_DESCRIPTION;
 
   function closeDialog() {
     preparation.reset();
@@ -43,10 +50,10 @@ export default function SignOutRow() {
       />
       {(preparation.isPending || preparation.isSuccess) && (
         <ConfirmDialog
-          title={lossWarning ? 'Some changes aren’t in your account' : 'Sign out of this device?'}
-          message={preparation.isPending ? SYNCING_MESSAGE : (lossWarning ?? SYNCED_MESSAGE)}
-          confirmLabel={lossWarning ? 'Sign out anyway' : 'Yes, sign out'}
-          isDestructive={lossWarning !== null}
+          title={hasLoss ? 'Some changes aren’t in your account' : 'Sign out of this device?'}
+          message={message}
+          confirmLabel={hasLoss ? 'Sign out anyway' : 'Yes, sign out'}
+          isDestructive={hasLoss}
           isBusy={preparation.isPending || signOut.isPending}
           error={signOut.isError && DEVICE_WRITE_FAILURE}
           onConfirm={confirmSignOut}

@@ -1,16 +1,15 @@
 import { View } from 'react-native';
 
-import { TIER_APPEARANCE } from '../../constants/tierAppearance';
 import { useIsStacked } from '../../hooks/useLayoutDensity';
 import { layoutStyles } from '../../styles/layoutStyles';
 import { MAX_BAR_FONT_SCALE } from '../../styles/theme';
-import { formatPounds } from '../../utils/formatMoney';
+import { describeConfiguration } from '../../utils/buildConfiguration';
 import CaseImage from '../artwork/CaseImage';
 import Typography from '../ui/Typography';
 
 /** The picture, name and key facts of a `SavedBuildSummary`, as the children of a row. */
 export default function BuildIdentity({ summary }) {
-  const { name, tier, resolution, totalPence, caseSpecs, hasGpu } = summary;
+  const { name, caseSpecs, hasGpu } = summary;
   const isStacked = useIsStacked();
   return (
     <>
@@ -20,7 +19,7 @@ export default function BuildIdentity({ summary }) {
           {name}
         </Typography>
         <Typography variant="caption" tone="tertiary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {`${TIER_APPEARANCE[tier].name} · ${resolution} · ${formatPounds(totalPence)}`}
+          {describeConfiguration(summary)}
         </Typography>
       </View>
     </>

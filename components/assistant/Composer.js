@@ -77,7 +77,7 @@ export default function Composer({ isDisabled, isSendDisabled, onSend }) {
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={[layoutStyles.fill, styles.footnote]}
           >
-            Answers can be wrong and never change your build.
+            Answers can be wrong. Asking won’t change your build.
           </Typography>
           {length > 0 && (
             <Typography

@@ -7,12 +7,24 @@ import MessageAnnouncer from './MessageAnnouncer';
 import MessageList from './MessageList';
 
 /** One build's thread with its suggested questions. Key it by the build's id. */
-export default function Conversation({ messages, suggestions, isSendDisabled, onAsk, onRetry }) {
+export default function Conversation({
+  messages,
+  configuration,
+  suggestions,
+  isSendDisabled,
+  onAsk,
+  onRetry,
+}) {
   const hasMessages = messages.length > 0;
   return (
     <>
       {hasMessages ? (
-        <MessageList messages={messages} isRetryDisabled={isSendDisabled} onRetry={onRetry} />
+        <MessageList
+          messages={messages}
+          configuration={configuration}
+          isRetryDisabled={isSendDisabled}
+          onRetry={onRetry}
+        />
       ) : (
         <EmptyThread suggestions={suggestions} isDisabled={isSendDisabled} onAsk={onAsk} />
       )}

@@ -29,6 +29,8 @@ const listMarker = { minWidth: 18, marginRight: 2, color: palette.link };
 const styles = StyleSheet.create({
   body: { ...StyleSheet.flatten(messageStyles.text), gap: 8 },
   paragraph: { flexDirection: 'row', flexWrap: 'wrap' },
+  // Lets a word that is longer than the bubble wrap on the web.
+  textgroup: { minWidth: 0 },
   heading1: textStyles.section,
   heading2: textStyles.section,
   heading3: textStyles.row,

@@ -1,24 +1,41 @@
 import { useEffect, useMemo, useRef } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { layoutStyles } from '../../styles/layoutStyles';
 import { GUTTER } from '../../styles/theme';
+import BuildChangeDivider from './BuildChangeDivider';
 import Question from './Question';
 import Reply from './Reply';
 
 /** Inverted, so that it opens at the newest message and stays there when the keyboard opens. */
-export default function MessageList({ messages, isRetryDisabled, onRetry }) {
+export default function MessageList({ messages, configuration, isRetryDisabled, onRetry }) {
   const listRef = useRef(null);
   const reversedMessages = useMemo(() => [...messages].reverse(), [messages]);
-  const { id: newestId, status: newestStatus } = reversedMessages[0];
+  const {
+    id: newestId,
+    status: newestStatus,
+    configuration: newestConfiguration,
+  } = reversedMessages[0];
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [newestId, newestStatus]);
+  }, [newestId, newestStatus, configuration.key]);
 
-  function renderMessage({ item: message }) {
-    if (message.role === 'assistant') return <Reply text={message.text} />;
-    return <Question message={message} isRetryDisabled={isRetryDisabled} onRetry={onRetry} />;
+  function renderMessage({ item: message, index }) {
+    const previousMessage = reversedMessages[index + 1];
+    return (
+      <View>
+        <BuildChangeDivider
+          previous={previousMessage?.configuration}
+          next={message.configuration}
+        />
+        {message.role === 'assistant' ? (
+          <Reply text={message.text} />
+        ) : (
+          <Question message={message} isRetryDisabled={isRetryDisabled} onRetry={onRetry} />
+        )}
+      </View>
+    );
   }
 
   return (
@@ -30,6 +47,11 @@ export default function MessageList({ messages, isRetryDisabled, onRetry }) {
       tabIndex={0}
       data={reversedMessages}
       renderItem={renderMessage}
+      ListHeaderComponent={
+        newestConfiguration.key === configuration.key ? null : (
+          <BuildChangeDivider previous={newestConfiguration} next={configuration} />
+        )
+      }
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       style={layoutStyles.fill}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useDraftSelector } from '../../hooks/useDraft';
-import { useDraftSavedBuildId } from '../../hooks/useDraftSavedBuildId';
+import { useDraftSaveState } from '../../hooks/useDraftSaveState';
 import { useReplaceDraft } from '../../hooks/useReplaceDraft';
 import { selectGames } from '../../store/draftSelectors';
 import { displayWriteFailure } from '../../utils/displayWriteFailure';
@@ -14,7 +14,7 @@ export default function ReplaceDraftButton({ replacement, ...buttonProps }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const replaceDraft = useReplaceDraft();
   const gameCount = useDraftSelector(selectGames).length;
-  const isUnsaved = useDraftSavedBuildId() === null && gameCount > 0;
+  const isUnsaved = useDraftSaveState().isUnsaved && gameCount > 0;
 
   function confirmReplacement() {
     setIsConfirming(false);

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { TIER_APPEARANCE } from '../../constants/tierAppearance';
-import { useDraftSavedBuildId } from '../../hooks/useDraftSavedBuildId';
+import { useDraftSaveState } from '../../hooks/useDraftSaveState';
+import { useOpenSavedBuild } from '../../hooks/useOpenSavedBuild';
 import { useSaveBuild } from '../../hooks/useSavedBuilds';
 import { selectDraft } from '../../store/draftSelectors';
 import { draftSaved } from '../../store/draftSlice';
@@ -16,10 +16,10 @@ import NameDialog from '../ui/NameDialog';
 import AskAssistantButton from './AskAssistantButton';
 
 export default function ResultActions({ build }) {
-  const navigation = useNavigation();
+  const openSavedBuild = useOpenSavedBuild();
   const dispatch = useDispatch();
   const { id: draftId, editOrigin } = useSelector(selectDraft);
-  const savedBuildId = useDraftSavedBuildId();
+  const { savedBuildId } = useDraftSaveState();
   const saveBuild = useSaveBuild();
   const [isNaming, setIsNaming] = useState(false);
 
@@ -33,21 +33,13 @@ export default function ResultActions({ build }) {
     );
   }
 
-  function openSavedBuild() {
-    navigation.navigate('SavedTab', {
-      screen: 'SavedBuild',
-      params: { buildId: savedBuildId },
-      initial: false,
-    });
-  }
-
   return (
     <ActionBar>
       <AskAssistantButton buildId={savedBuildId ?? draftId} />
       <Button
         icon={savedBuildId ? 'bookmark-check' : 'bookmark'}
         label={savedBuildId ? 'View saved' : 'Save'}
-        onPress={savedBuildId ? openSavedBuild : () => setIsNaming(true)}
+        onPress={() => (savedBuildId ? openSavedBuild(savedBuildId) : setIsNaming(true))}
         style={layoutStyles.fill}
       />
       {isNaming && (

@@ -10,6 +10,7 @@ export default function ConflictNotice({ conflict }) {
   const keepAsCopy = useKeepConflictAsCopy();
   const dismiss = useDismissConflict();
   const isBusy = keepAsCopy.isPending || dismiss.isPending;
+  const hasLosingContent = !conflict.losingRecord.deleted;
 
   // Success unmounts this notice, which would cancel the callbacks of `mutate`.
   function keepLosingEdit() {
@@ -20,11 +21,11 @@ export default function ConflictNotice({ conflict }) {
 
   return (
     <Notice tone="warning" icon="call-split" message={describeConflict(conflict)}>
-      {!conflict.losingRecord.deleted && (
+      {hasLosingContent && (
         <TextButton label="Keep mine as a copy" disabled={isBusy} onPress={keepLosingEdit} />
       )}
       <TextButton
-        label="Dismiss"
+        label={hasLosingContent ? 'Discard mine' : 'Got it'}
         tone="secondary"
         disabled={isBusy}
         onPress={() => dismiss.mutate(conflict.id, { onError: displayWriteFailure })}

@@ -48,7 +48,7 @@ function SavedBuildCard({ build, hasAccount, onOpen }) {
         )}
         <View style={styles.text}>
           <View style={!isStacked && styles.titleRow}>
-            <Typography variant="section" style={!isStacked && layoutStyles.fill}>
+            <Typography variant="section" style={!isStacked && styles.name}>
               {name}
             </Typography>
             <Typography variant="section">{total}</Typography>
@@ -85,5 +85,7 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, gap: 6, paddingLeft: 8 },
   titleRow: { flexDirection: 'row', gap: 8 },
+  // On the web, text in a row is otherwise at least as wide as its longest word.
+  name: { flex: 1, minWidth: 0 },
   badges: { gap: 6 },
 });

@@ -3,10 +3,11 @@ import { useOpenSignIn } from '../../hooks/useOpenSignIn';
 import { useSession } from '../../hooks/useSession';
 import { useSyncNow, useSyncStatus } from '../../hooks/useSync';
 import { describeError } from '../../utils/describeError';
+import AccountDeletionNotice from '../account/AccountDeletionNotice';
 import Notice from '../ui/Notice';
 import TextButton from '../ui/TextButton';
 
-/** Shows an expired session or a failed sync. Being offline is no problem: sync resumes itself. */
+/** Shows why sync has stopped or failed. Being offline is no problem: sync resumes itself. */
 export default function SyncProblemNotice() {
   const { status } = useSession();
   const { errorCode } = useSyncStatus();
@@ -21,7 +22,8 @@ export default function SyncProblemNotice() {
       </Notice>
     );
   }
-  if (status === 'signed_out' || !errorCode || !isOnline) return null;
+  if (status === 'signed_out') return <AccountDeletionNotice />;
+  if (!errorCode || !isOnline) return null;
   return (
     <Notice tone="warning" message={`Sync failed. ${describeError(errorCode)}`}>
       <TextButton label="Sync now" onPress={() => syncNow.mutate()} />

@@ -10,7 +10,7 @@ const {
   openAssistant,
   stubNextResponse,
 } = require('../support/assistantFlow');
-const { getControl, openResult, pressButton, saveBuild } = require('../support/buildFlow');
+const { getControl, openResult, openTab, pressButton, saveBuild } = require('../support/buildFlow');
 const { checkState } = require('../support/checkState');
 
 const OFFLINE_BANNER = 'Assistant needs an internet connection';
@@ -92,4 +92,26 @@ test('Assistant build picker', async ({ page }) => {
   await pressButton(page, 'Change build');
   await expect(page.getByRole('dialog').getByRole('radio')).toHaveCount(2);
   await checkState(page, 'assistant-picker');
+});
+
+test('Assistant with long words and a changed build', async ({ page }) => {
+  const name = 'ChristmasGamingComputerForTheLoft2027WWW';
+  await openAssistant(page);
+  await stubNextResponse(page, { json: { text: `${name}${name}` } });
+  await askQuestion(page, name);
+  await expect(getThread(page).getByText(`${name}${name}`)).toBeInViewport({ ratio: 1 });
+
+  await openTab(page, 'Build');
+  await pressButton(page, 'Back');
+  await getControl(page, 'radio', 'Fractal Design North,').click();
+  await pressButton(page, 'See my PC');
+  await saveBuild(page, name);
+  await openTab(page, 'Assistant');
+  await expect(page.getByText('Build changed to')).toBeVisible();
+  await expect(page.getByText(`Saved “${name}”`)).toBeHidden();
+  await checkState(page, 'assistant-build-changed');
+
+  await pressButton(page, 'Change build');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await checkState(page, 'assistant-picker-long-name');
 });

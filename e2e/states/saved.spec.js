@@ -105,3 +105,15 @@ test('Saved through each sync state', async ({ page, context }) => {
   await page.request.post(`${API_URL}/auth/sign-out`, { headers });
   await checkReloadedState(page, 'saved-session-expired', 'Sign in again');
 });
+
+test('a long name without spaces', async ({ page }) => {
+  const name = 'ChristmasGamingComputerForTheLoft2027WWW';
+  await createBuild(page, name, ANSWERS);
+  await checkReloadedState(page, 'saved-long-name', name);
+  await expect(getBuildRow(page, name).getByText(/^£/)).toBeInViewport({ ratio: 1 });
+
+  await getBuildRow(page, name).click();
+  await pressButton(page, 'Edit');
+  await expect(getControl(page, 'button', 'Cancel editing')).toBeVisible();
+  await checkState(page, 'result-editing-long-name');
+});

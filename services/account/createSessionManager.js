@@ -7,8 +7,10 @@ import {
   deleteAccount,
   getCurrentAccount,
   GUEST_OWNER_ID,
+  hasDeclinedUpload,
   isCurrentSession,
   listPreviousUserIds,
+  setDeletionNotice,
 } from '../database/accountRepository';
 import { listBuildIds, markAllPending } from '../database/buildRepository';
 
@@ -48,7 +50,9 @@ async function storeSignIn(connection, session) {
     await convertAccountToGuest(connection, deletedUserId);
   }
   const guestBuildIds = await listBuildIds(connection, GUEST_OWNER_ID);
-  await activateAccount(connection, session, guestBuildIds.length > 0);
+  const hasDeclined = await hasDeclinedUpload(connection, session.userId);
+  await activateAccount(connection, session, guestBuildIds.length > 0 && !hasDeclined);
+  await setDeletionNotice(connection, false);
   // The server may have been restored from a backup that lacks some of these records.
   await markAllPending(connection, session.userId);
 }
@@ -57,6 +61,13 @@ async function storeSignIn(connection, session) {
 export function createSessionManager({ database, api, sessionStore, getSession, setSession }) {
   // A token that cannot be cleared is harmless: restoreSession or the server refuses it.
   const clearToken = () => sessionStore.clear().catch(() => {});
+  // A sync can get `account_deleted` before this device's own deletion request has returned.
+  let isDeletingAccount = false;
+
+  async function removeDeletedAccount(connection, userId) {
+    await convertAccountToGuest(connection, userId);
+    await setDeletionNotice(connection, !isDeletingAccount);
+  }
 
   async function endSession(session, removeAccount) {
     const wasCurrent = await database.write(async (connection) => {
@@ -79,7 +90,17 @@ export function createSessionManager({ database, api, sessionStore, getSession, 
   async function handleUnauthorized(session, error) {
     if (error.code !== 'account_deleted') return expireSession(session);
     // If the conversion fails, the next sign-in repeats it on seeing a new userId.
-    return endSession(session, convertAccountToGuest).catch(() => expireSession(session));
+    return endSession(session, removeDeletedAccount).catch(() => expireSession(session));
+  }
+
+  async function requestAccountDeletion(session) {
+    try {
+      await deleteServerAccount(api, session.accessToken);
+    } catch (error) {
+      if (error.code === 'account_deleted') return;
+      if (error.status === 401) await expireSession(session);
+      throw error;
+    }
   }
 
   return {
@@ -103,15 +124,13 @@ export function createSessionManager({ database, api, sessionStore, getSession, 
 
     async deleteAccountData() {
       const session = getSession();
+      isDeletingAccount = true;
       try {
-        await deleteServerAccount(api, session.accessToken);
-      } catch (error) {
-        if (error.code !== 'account_deleted') {
-          if (error.status === 401) await expireSession(session);
-          throw error;
-        }
+        await requestAccountDeletion(session);
+        await endSession(session, convertAccountToGuest);
+      } finally {
+        isDeletingAccount = false;
       }
-      await endSession(session, convertAccountToGuest);
     },
   };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { filterByConfiguration, getConfiguration } from '../../utils/buildConfiguration';
 import { getErrorCode } from '../api/ApiError';
 import { fetchAssistantReply } from '../api/assistantApi';
 import { getCurrentOwnerId } from '../database/accountRepository';
@@ -16,12 +17,16 @@ import { truncateText } from '../truncateText';
 const MAX_HISTORY_MESSAGE_COUNT = 10;
 const MAX_HISTORY_TEXT_LENGTH = 1_000;
 
-/** Appends `question` as sending, and returns the messages to send with it. */
-async function queueQuestion(connection, question) {
-  await appendMessage(connection, { ...question, status: 'sending' });
+/**
+ * Appends `question` as sending, and returns the messages to send with it. Messages about another
+ * PC are left out, because the model would take them to be about `buildSummary`.
+ */
+async function queueQuestion(connection, question, buildSummary) {
+  const configuration = getConfiguration(buildSummary);
+  await appendMessage(connection, { ...question, configuration, status: 'sending' });
   const currentOwnerId = await getCurrentOwnerId(connection);
   const thread = await listMessages(connection, currentOwnerId, question.buildId);
-  return thread
+  return filterByConfiguration(thread, configuration)
     .filter(({ id, status }) => status === 'done' || id === question.id)
     .slice(-MAX_HISTORY_MESSAGE_COUNT)
     .map(({ role, text }) => ({ role, text: truncateText(text, MAX_HISTORY_TEXT_LENGTH) }));
@@ -83,7 +88,7 @@ export function createChatService({ database, api, sessionManager, getTimeMs, on
         const currentOwnerId = await getCurrentOwnerId(connection);
         const buildRow = await findVisibleRow(connection, currentOwnerId, buildId);
         const ownerId = buildRow?.ownerId ?? currentOwnerId;
-        return queueQuestion(connection, { ...question, ownerId });
+        return queueQuestion(connection, { ...question, ownerId }, buildSummary);
       });
       deliverQuestion(question.id, { buildSummary, messages });
       await onChange();
@@ -95,7 +100,8 @@ export function createChatService({ database, api, sessionManager, getTimeMs, on
         const question = await getMessage(connection, messageId);
         if (question?.status !== 'failed') return null;
         // `retryAfterSeconds` counts from `createdAt`, so it must be the latest attempt's time.
-        return queueQuestion(connection, { ...question, ...createIdentity(), id: messageId });
+        const attempt = { ...question, ...createIdentity(), id: messageId };
+        return queueQuestion(connection, attempt, buildSummary);
       });
       if (!messages) return;
       deliverQuestion(messageId, { buildSummary, messages });

@@ -1,24 +1,25 @@
 import { randomUUID } from 'expo-crypto';
 
-import { clearUploadOffer, getCurrentOwnerId, GUEST_OWNER_ID } from '../database/accountRepository';
+import {
+  clearUploadOffer,
+  getCurrentOwnerId,
+  GUEST_OWNER_ID,
+  markUploadDeclined,
+} from '../database/accountRepository';
 import {
   deleteRecord,
   findVisibleRow,
   getSavedBuild,
   listBuildIds,
+  listBuildSummaries,
 } from '../database/buildRepository';
 import { deleteConflict } from '../database/conflictRepository';
 import { deleteThread, moveThread } from '../database/messageRepository';
 import { createEditVersion } from '../sync/mergeRules';
-import { truncateText } from '../truncateText';
 import { assignGuestBuild, putLocalRecord } from './buildOwnership';
+import { createCopyName } from './createCopyName';
 
 const MAX_NAME_LENGTH = 40;
-const COPY_SUFFIX = ' (copy)';
-
-function createCopyName(name) {
-  return truncateText(name, MAX_NAME_LENGTH - COPY_SUFFIX.length).trimEnd() + COPY_SUFFIX;
-}
 
 function normalizeName(name) {
   const trimmedName = name.trim();
@@ -71,8 +72,11 @@ export function createBuildService({ database, deviceId, getTimeMs, onChange }) 
     return storeBuild(connection, ownerId, { ...record, ...fields, ...createVersion(record) });
   }
 
-  function insertCopy(connection, ownerId, record) {
-    return insertBuild(connection, ownerId, { ...record, name: createCopyName(record.name) });
+  async function insertCopy(connection, ownerId, record) {
+    const summaries = await listBuildSummaries(connection, await getCurrentOwnerId(connection));
+    const usedNames = new Set(summaries.map((summary) => summary.name));
+    const name = createCopyName(record.name, usedNames, MAX_NAME_LENGTH);
+    return insertBuild(connection, ownerId, { ...record, name });
   }
 
   return {
@@ -94,9 +98,11 @@ export function createBuildService({ database, deviceId, getTimeMs, onChange }) 
       }),
 
     renameBuild: ({ id, name }) =>
-      writeChange(async (connection, ownerId) =>
-        updateBuild(connection, await requireVisibleRow(connection, ownerId, id), { name }),
-      ),
+      writeChange(async (connection, ownerId) => {
+        const row = await requireVisibleRow(connection, ownerId, id);
+        const build = await updateBuild(connection, row, { name });
+        return { build, previousUpdatedAt: row.record.updatedAt };
+      }),
 
     /** The copy has the original's owner, so a guest build is never uploaded through its copy. */
     duplicateBuild: (id) =>
@@ -132,6 +138,7 @@ export function createBuildService({ database, deviceId, getTimeMs, onChange }) 
     declineUploadOffer: () =>
       writeChange(async (connection, ownerId) => {
         await clearUploadOffer(connection, ownerId);
+        await markUploadDeclined(connection, ownerId);
       }),
 
     /** Resolves to the copy, or to null if the conflict holds no content. */

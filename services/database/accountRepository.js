@@ -1,3 +1,8 @@
+import { getSetting, putSetting } from './settingsRepository';
+
+const DELETION_NOTICE_KEY = 'hasDeletionNotice';
+const getUploadDeclinedKey = (userId) => `hasDeclinedUpload:${userId}`;
+
 /** The `owner_id` of rows that belong to no account. They are visible under every account. */
 export const GUEST_OWNER_ID = 'guest';
 
@@ -65,6 +70,26 @@ export function clearUploadOffer(connection, userId) {
   return connection.runAsync('UPDATE accounts SET has_upload_offer = 0 WHERE user_id = ?', [
     userId,
   ]);
+}
+
+/** Records a declined upload offer outside the account's row, which sign-out removes. */
+export function markUploadDeclined(connection, userId) {
+  return putSetting(connection, getUploadDeclinedKey(userId), true);
+}
+
+/** Returns true if `userId` has ever declined the upload offer on this device. */
+export async function hasDeclinedUpload(connection, userId) {
+  return Boolean(await getSetting(connection, getUploadDeclinedKey(userId)));
+}
+
+/** Stores whether the user has yet to acknowledge that another device deleted the account. */
+export function setDeletionNotice(connection, hasNotice) {
+  return putSetting(connection, DELETION_NOTICE_KEY, hasNotice);
+}
+
+/** Returns the value that `setDeletionNotice` stored, or false. */
+export async function hasDeletionNotice(connection) {
+  return Boolean(await getSetting(connection, DELETION_NOTICE_KEY));
 }
 
 /** Removes the account with its cursor, builds, conflicts and chats. */

@@ -6,6 +6,7 @@ import { GUEST_OWNER_ID } from './accountRepository';
  * @property {string} buildId a saved build's id, or the draft's
  * @property {'user' | 'assistant'} role
  * @property {string} text
+ * @property {import('../../utils/buildConfiguration').BuildConfiguration} configuration
  * @property {string} createdAt
  * @property {'sending' | 'done' | 'failed'} status
  * @property {string | null} failureCode an ApiError code, `interrupted` or `storage_error`
@@ -13,31 +14,49 @@ import { GUEST_OWNER_ID } from './accountRepository';
  */
 
 const COLUMNS = `id, build_id AS buildId, role, text, created_at AS createdAt, status,
-  failure_code AS failureCode, retry_after_seconds AS retryAfterSeconds`;
+  failure_code AS failureCode, retry_after_seconds AS retryAfterSeconds,
+  configuration_json AS configurationJson`;
 const THREAD_CONDITION = `owner_id IN ('${GUEST_OWNER_ID}', ?) AND build_id = ?`;
 
+function parseMessage({ configurationJson, ...columns }) {
+  return { ...columns, configuration: JSON.parse(configurationJson) };
+}
+
 /** @returns {Promise<ChatMessage[]>} oldest first */
-export function listMessages(connection, ownerId, buildId) {
-  return connection.getAllAsync(
+export async function listMessages(connection, ownerId, buildId) {
+  const rows = await connection.getAllAsync(
     `SELECT ${COLUMNS} FROM messages WHERE ${THREAD_CONDITION} ORDER BY position`,
     [ownerId, buildId],
   );
+  return rows.map(parseMessage);
+}
+
+/** Returns true if the thread has a message of `ownerId` itself, as opposed to a guest's. */
+export async function hasOwnMessages(connection, ownerId, buildId) {
+  const row = await connection.getFirstAsync(
+    'SELECT 1 FROM messages WHERE owner_id = ? AND build_id = ?',
+    [ownerId, buildId],
+  );
+  return Boolean(row);
 }
 
 /** @returns {Promise<(ChatMessage & {ownerId: string}) | null>} */
-export function getMessage(connection, id) {
-  return connection.getFirstAsync(
+export async function getMessage(connection, id) {
+  const row = await connection.getFirstAsync(
     `SELECT ${COLUMNS}, owner_id AS ownerId FROM messages WHERE id = ?`,
     [id],
   );
+  return row && parseMessage(row);
 }
 
 /** Puts the message at the end of its thread, replacing any message with the same id. */
-export function appendMessage(connection, { id, ownerId, buildId, role, text, createdAt, status }) {
+export function appendMessage(connection, message) {
+  const { id, ownerId, buildId, role, text, configuration, createdAt, status } = message;
   return connection.runAsync(
-    `INSERT OR REPLACE INTO messages (id, owner_id, build_id, role, text, created_at, status)
-     VALUES (?, ?, ?, ?, ?, ?, ?)`,
-    [id, ownerId, buildId, role, text, createdAt, status],
+    `INSERT OR REPLACE INTO messages
+       (id, owner_id, build_id, role, text, configuration_json, created_at, status)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+    [id, ownerId, buildId, role, text, JSON.stringify(configuration), createdAt, status],
   );
 }
 

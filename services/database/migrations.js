@@ -51,6 +51,7 @@ export const MIGRATIONS = [
      build_id TEXT NOT NULL,
      role TEXT NOT NULL CHECK (role IN ('user', 'assistant')),
      text TEXT NOT NULL,
+     configuration_json TEXT NOT NULL,
      created_at TEXT NOT NULL,
      status TEXT NOT NULL CHECK (status IN ('sending', 'done', 'failed')),
      failure_code TEXT,

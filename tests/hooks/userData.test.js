@@ -8,6 +8,7 @@ import {
 import { useSaveBuild, useSavedBuilds } from '../../hooks/useSavedBuilds';
 import { usePrepareSignOut, useSession, useSignOut, useVerifyCode } from '../../hooks/useSession';
 import { useSyncNow, useSyncStatus } from '../../hooks/useSync';
+import { createBuildSummary } from '../../utils/createBuildSummary';
 import { createBuildContent } from '../support/createBuildContent';
 import { SIGN_IN_CODE } from '../support/createFakeServer';
 import { createTestServices } from '../support/createTestServices';
@@ -77,7 +78,8 @@ test('lists a build that a guest saves offline', async () => {
 });
 
 test("shows the assistant's reply in the thread", async () => {
-  await runMutation('sendMessage', { buildId: 'draft', text: 'Question', buildSummary: {} });
+  const buildSummary = createBuildSummary(createBuildContent());
+  await runMutation('sendMessage', { buildId: 'draft', text: 'Question', buildSummary });
 
   expect(getHooks().messages).toMatchObject([{ role: 'user' }, { role: 'assistant' }]);
 });
@@ -120,6 +122,14 @@ describe('with guest builds at first sign-in', () => {
   test('does not repeat a declined offer when the session is renewed', async () => {
     await runMutation('declineOffer');
     await actAndFlush(server.expireSessions);
+    await signIn();
+
+    expect(getHooks().offer.isOffered).toBe(false);
+  });
+
+  test('does not repeat a declined offer after signing out and in', async () => {
+    await runMutation('declineOffer');
+    await runMutation('signOut');
     await signIn();
 
     expect(getHooks().offer.isOffered).toBe(false);
@@ -189,7 +199,10 @@ describe('when signed in', () => {
     await actAndFlush(() => services.setOnline(false));
     await saveBuild('Unsynced');
 
-    expect(await runMutation('prepareSignOut')).toEqual({ unsyncedCount: 1, conflictCount: 0 });
+    expect(await runMutation('prepareSignOut')).toMatchObject({
+      unsyncedCount: 1,
+      conflictCount: 0,
+    });
   });
 
   test("never renders one account's builds under another", async () => {

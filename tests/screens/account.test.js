@@ -8,7 +8,9 @@ import {
   renameBuild,
   renderWithBuilds,
   requestCode,
+  signIn,
 } from '../support/accountFlow';
+import { openResult, saveBuild } from '../support/buildFlow';
 import { SIGN_IN_CODE } from '../support/createFakeServer';
 import { createTestServices } from '../support/createTestServices';
 import { openTab, pressButton, renderApp, typeText } from '../support/renderApp';
@@ -16,6 +18,12 @@ import { actAndFlush } from '../support/renderRuntimeHook';
 import { EMAIL } from '../support/startDevice';
 
 const renderSignedIn = () => renderWithBuilds(['Desk rig'], { isSignedIn: true, tab: 'Account' });
+
+async function signOut() {
+  await openTab('Account');
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
+}
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -75,6 +83,15 @@ describe('signing in', () => {
 
     await typeText('Sign-in code', SIGN_IN_CODE);
     expect(await screen.findByText(EMAIL)).toBeOnTheScreen();
+  });
+
+  test('asks for a new code once the attempts are used up', async () => {
+    const { server } = await renderApp();
+    server.failRoute('POST /auth/verify', 401, 'unusable_code');
+    await requestCode();
+    await typeText('Sign-in code', SIGN_IN_CODE);
+
+    expect(await screen.findByText(/too many wrong tries\. Send a new code\.$/)).toBeOnTheScreen();
   });
 
   test('allows a new code once the resend timer has run out', async () => {
@@ -152,12 +169,45 @@ describe('Sign out', () => {
   test('removes the account’s builds from the device but not from the server', async () => {
     const { server } = await renderSignedIn();
     await pressButton('Sign out');
-    await screen.findByText(/^Your builds are safe in your account/);
+    await screen.findByText(/The builds come back when you sign in/);
     await pressButton('Yes, sign out');
     await openTab('Saved');
 
     expect(await screen.findByText('No saved builds yet')).toBeOnTheScreen();
     expect(server.getRecords(EMAIL)).toMatchObject([{ name: 'Desk rig' }]);
+  });
+
+  test('says that guest builds stay on the device', async () => {
+    await renderWithBuilds(['Desk rig']);
+    await signIn();
+    await pressButton('Sign out');
+
+    expect(
+      await screen.findByText(/has no saved builds\.\s+1 build .* will stay here/),
+    ).toBeOnTheScreen();
+  });
+
+  test('resets a draft that was saved to the account', async () => {
+    await openResult();
+    await signIn();
+    await openTab('Build');
+    await saveBuild('Desk rig');
+    await signOut();
+    await openTab('Build');
+
+    expect(await screen.findByText('Pick a game first')).toBeOnTheScreen();
+  });
+
+  test('keeps an unrelated draft, but not the unsent question', async () => {
+    await openResult();
+    await signIn();
+    await openTab('Assistant');
+    await typeText('Ask about this build', 'Is it loud?');
+    await signOut();
+    await openTab('Assistant');
+
+    expect(await screen.findByText('Unsaved build')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Ask about this build')).toHaveDisplayValue('');
   });
 
   test('warns about unsynced changes, which Cancel keeps', async () => {
@@ -168,7 +218,9 @@ describe('Sign out', () => {
     await pressButton('Back');
     await openTab('Account');
     await pressButton('Sign out');
-    expect(await screen.findByText(/lose unsynced changes to 1 build/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/lose unsynced changes to 1 build\. Reconnect/),
+    ).toBeOnTheScreen();
 
     await pressButton('Cancel');
     await openTab('Saved');

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { answerTargets, openResult, saveBuild } from '../support/buildFlow';
+import { answerTargets, changeCase, openResult, saveBuild } from '../support/buildFlow';
 import { ASSISTANT_REPLY, createFakeServer } from '../support/createFakeServer';
 import { createTestServices } from '../support/createTestServices';
 import { openTab, pressButton, pressControl, renderApp, typeText } from '../support/renderApp';
@@ -91,6 +91,21 @@ describe('the attached build', () => {
     expect(await screen.findByText(ASSISTANT_REPLY)).toBeOnTheScreen();
   });
 
+  test('is divided from earlier messages once it becomes another PC', async () => {
+    const dividerText = 'The messages above are about Vanguard · 1440p · £2,201';
+    await openResult();
+    await pressButton('Ask assistant');
+    await screen.findByText('Ask about this PC');
+    await askQuestion();
+    await openTab('Build');
+    await changeCase('Fractal Design North');
+    await openTab('Assistant');
+    expect(await screen.findByText(dividerText)).toBeOnTheScreen();
+
+    await askQuestion();
+    expect(screen.getAllByText(dividerText)).toHaveLength(1);
+  });
+
   test('falls back to another build when it is deleted on another device', async () => {
     const server = createFakeServer();
     const otherDevice = await startSignedInDevice({ server });
@@ -160,6 +175,19 @@ describe('the composer', () => {
     await askQuestion();
 
     expect(await screen.findByText(/We couldn’t store that/)).toBeOnTheScreen();
+    expect(getInput()).toHaveDisplayValue(QUESTION);
+  });
+
+  test('keeps the text when the session expires', async () => {
+    const device = await startSignedInDevice();
+    await device.createBuild('Desk rig');
+    const { server } = await renderApp(device.services);
+    await openTab('Assistant');
+    await screen.findByText('Ask about this PC');
+    await typeText(INPUT_LABEL, QUESTION);
+
+    await actAndFlush(server.expireSessions);
+
     expect(getInput()).toHaveDisplayValue(QUESTION);
   });
 

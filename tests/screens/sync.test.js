@@ -96,6 +96,36 @@ describe('a second device', () => {
   });
 });
 
+describe('a change on another device', () => {
+  test('makes the draft unsaved when it replaces the saved build’s input', async () => {
+    const services = createTestServices();
+    await (await startDevice(services)).signIn();
+    await openResult({ services });
+    await saveBuild('Desk rig');
+    await screen.findByRole('button', { name: 'View saved' });
+
+    await editOnOtherDevice(services.server, async (device, id) =>
+      device.createBuild('Desk rig', { editOrigin: await device.getBuild(id) }),
+    );
+    expect(await screen.findByRole('button', { name: 'Save' })).toBeOnTheScreen();
+
+    await pressButton('Start a new build');
+    expect(screen.getByText('Replace your unsaved build?')).toBeOnTheScreen();
+  });
+
+  test('that deletes the account is explained until acknowledged', async () => {
+    const { server } = await renderSignedIn();
+    await editOnOtherDevice(server, (device) => device.sessionManager.deleteAccountData());
+    expect(
+      await screen.findByText(/deleted on another device.*still on this device/),
+    ).toBeOnTheScreen();
+
+    await pressButton('Got it');
+    await openTab('Account');
+    expect(screen.queryByText(/deleted on another device/)).toBeNull();
+  });
+});
+
 describe('sync state', () => {
   test('marks an offline edit as waiting until the connection returns', async () => {
     const services = await renderSignedIn();
@@ -161,13 +191,21 @@ describe('a conflict', () => {
     expect(await findBuildRow('Theirs')).not.toHaveAccessibleName(/Sync conflict$/);
   });
 
-  test('is shown for a build that the other device deleted, until dismissed', async () => {
+  test('is shown for a build that the other device deleted, until discarded', async () => {
     await createConflict(renameLocally, deleteRemotely);
     expect(await screen.findByText(/^“Mine” was deleted on another device/)).toBeOnTheScreen();
-    await pressButton('Dismiss');
+    await pressButton('Discard mine');
 
     expect(screen.queryByText(/was deleted on another device/)).toBeNull();
     expect(queryBuildRow('Mine (copy)')).toBeNull();
+  });
+
+  test('describes the losing edit', async () => {
+    await createConflict(renameLocally, renameRemotely);
+
+    expect(
+      await screen.findByText(/Yours was “Mine”, Vanguard · 1440p · £[\d,]+\.$/),
+    ).toBeOnTheScreen();
   });
 
   test('offers no copy when the losing edit was a deletion', async () => {
@@ -182,6 +220,6 @@ describe('a conflict', () => {
     await openTab('Account');
     await pressButton('Sign out');
 
-    expect(await screen.findByText(/lose your side of 1 conflict/)).toBeOnTheScreen();
+    expect(await screen.findByText(/lose 1 change made here that clashed/)).toBeOnTheScreen();
   });
 });

@@ -1,3 +1,5 @@
+import { hasDeletionNotice } from '../../services/database/accountRepository';
+import { createBuildSummary } from '../../utils/createBuildSummary';
 import { createTestServices } from '../support/createTestServices';
 import { EMAIL, flushPromises, startDevice, startSignedInDevice } from '../support/startDevice';
 
@@ -52,7 +54,11 @@ describe('the session', () => {
 
 describe('signing out', () => {
   test("removes the account's builds, chats, cursor and token", async () => {
-    await device.sendMessage({ buildId: build.id, text: 'Question', buildSummary: {} });
+    await device.sendMessage({
+      buildId: build.id,
+      text: 'Question',
+      buildSummary: createBuildSummary(build),
+    });
 
     await device.sessionManager.signOut();
     await flushPromises();
@@ -153,7 +159,11 @@ test('signing in again pulls from the start', async () => {
 
 describe("a deleted account's builds become guest builds", () => {
   test('on the device that deletes it, with their chats', async () => {
-    await device.sendMessage({ buildId: build.id, text: 'Question', buildSummary: {} });
+    await device.sendMessage({
+      buildId: build.id,
+      text: 'Question',
+      buildSummary: createBuildSummary(build),
+    });
     await flushPromises();
 
     await device.sessionManager.deleteAccountData();
@@ -187,4 +197,15 @@ test('a failed account deletion changes nothing', async () => {
 
   await expect(device.sessionManager.deleteAccountData()).rejects.toMatchObject({ status: 503 });
   expect(await device.listBuilds()).toMatchObject([{ syncState: 'synced' }]);
+});
+
+test('the deleting device gets no notice, even if a sync learns of the deletion first', async () => {
+  const releaseResponse = server.delayRoute('DELETE /account/data');
+  const deletion = device.sessionManager.deleteAccountData();
+  server.failRoute('GET /builds', 401, 'account_deleted');
+  await device.sync();
+  releaseResponse();
+  await deletion;
+
+  expect(await device.database.read(hasDeletionNotice)).toBe(false);
 });

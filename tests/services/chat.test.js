@@ -1,8 +1,10 @@
+import { createBuildSummary } from '../../utils/createBuildSummary';
+import { createBuildContent } from '../support/createBuildContent';
 import { ASSISTANT_REPLY, createErrorResponse } from '../support/createFakeServer';
 import { flushPromises, startDevice, startSignedInDevice } from '../support/startDevice';
 
 const ROUTE = 'POST /assistant';
-const buildSummary = { tier: 'vanguard' };
+const buildSummary = createBuildSummary(createBuildContent());
 
 let device;
 let server;
@@ -92,6 +94,15 @@ test('moves a retried message below later ones', async () => {
 test('leaves other failed messages out of a request', async () => {
   await askFailingQuestion('First');
   await askQuestion('Second');
+
+  expect(getSentTexts()).toEqual(['Second']);
+});
+
+test('leaves messages about another PC out of a request', async () => {
+  await askQuestion('First');
+  const changedSummary = { ...buildSummary, parts: { ...buildSummary.parts, gpu: null } };
+  await device.sendMessage({ buildId: draftId, text: 'Second', buildSummary: changedSummary });
+  await flushPromises();
 
   expect(getSentTexts()).toEqual(['Second']);
 });

@@ -108,6 +108,13 @@ test("keeps a duplicate's name within 40 code points", async () => {
   expect((await device.duplicateBuild(id)).name).toBe(`${'🎮'.repeat(33)} (copy)`);
 });
 
+test('numbers the copy of a copy', async () => {
+  const { id } = await device.createBuild('Desk rig');
+  const copy = await device.duplicateBuild(id);
+
+  expect((await device.duplicateBuild(copy.id)).name).toBe('Desk rig (copy 2)');
+});
+
 test.each(['   ', 'x'.repeat(41)])('rejects the name "%s"', async (name) => {
   await expect(device.createBuild(name)).rejects.toThrow('1 to 40 code points');
 });

@@ -1,4 +1,5 @@
 import {
+  buildRenamed,
   createDraft,
   draftReducer,
   draftReplaced,
@@ -32,4 +33,13 @@ test('keeps the edited build when the session expires', () => {
   const expiry = sessionChanged({ userId: 'user-1', accessToken: null });
 
   expect(draftReducer({ ...createDraft(), editOrigin }, expiry).editOrigin).toEqual(editOrigin);
+});
+
+test('keeps an outdated edit origin when its build is renamed', () => {
+  const rename = buildRenamed({
+    build: { id: editOrigin.id, name: 'Loft rig', updatedAt: '2027-01-12T00:00:00.000Z' },
+    previousUpdatedAt: '2027-01-11T00:00:00.000Z',
+  });
+
+  expect(draftReducer({ ...createDraft(), editOrigin }, rename).editOrigin).toEqual(editOrigin);
 });

@@ -47,6 +47,14 @@ export async function continueToResult(caseName = 'NZXT H3 Flow') {
   await screen.findByRole('heading', { name: 'Parts' });
 }
 
+/** Goes back from Result to pick another case, and returns to Result. */
+export async function changeCase(caseName) {
+  await pressButton('Back');
+  await revealWholeList();
+  await pressControl('radio', matchPrefix(`${caseName},`));
+  await pressButton('See my PC');
+}
+
 /** Renders the app and answers every question. Returns the services. */
 export async function openResult({ services, ...answers } = {}) {
   const appServices = await renderApp(services);
