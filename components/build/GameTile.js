@@ -26,13 +26,16 @@ function GameTile({ game, columnCount, onSelectedChange, onRemove }) {
   const caption = getCaption(game);
 
   return (
-    <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+    <View style={[styles.cell, columnCount === 1 && styles.fullWidthCell]}>
       <Touchable
         role="checkbox"
         aria-label={`${game.name}, ${caption}`}
         aria-checked={isSelected}
         onPress={() => onSelectedChange(game.id, !isSelected)}
-        style={styles.tile}
+        style={[
+          styles.tile,
+          { borderColor: isSelected ? palette.text : applyOpacity(color, 0.45) },
+        ]}
       >
         <LinearGradient
           colors={[color, applyOpacity(color, 0.12)]}
@@ -44,20 +47,12 @@ function GameTile({ game, columnCount, onSelectedChange, onRemove }) {
         <View style={[styles.check, isSelected && styles.selectedCheck]}>
           {isSelected && <Icon name="check-bold" size={15} color={palette.buttonEnd} />}
         </View>
-        <View>
-          <Typography variant="row" numberOfLines={3}>
-            {game.name}
-          </Typography>
-          <Typography variant="caption" tone="secondary">
-            {caption}
-          </Typography>
-        </View>
-        <View
-          style={[
-            styles.outline,
-            isSelected ? styles.selectedOutline : { borderColor: applyOpacity(color, 0.55) },
-          ]}
-        />
+        <Typography variant="row" numberOfLines={3} style={styles.name}>
+          {game.name}
+        </Typography>
+        <Typography variant="caption" tone="secondary">
+          {caption}
+        </Typography>
       </Touchable>
       {game.isCustom && (
         <IconButton
@@ -75,14 +70,14 @@ function GameTile({ game, columnCount, onSelectedChange, onRemove }) {
 export default memo(GameTile);
 
 const styles = StyleSheet.create({
-  cell: { padding: TILE_MARGIN },
+  cell: { width: '50%', padding: TILE_MARGIN },
+  fullWidthCell: { width: '100%' },
   tile: {
     flexGrow: 1,
     minHeight: 112,
-    padding: 12,
-    paddingBottom: 10,
-    gap: 8,
-    justifyContent: 'space-between',
+    padding: 10,
+    paddingBottom: 8,
+    borderWidth: 2,
     borderRadius: radii.card,
     overflow: 'hidden',
     backgroundColor: palette.backdrop,
@@ -95,6 +90,7 @@ const styles = StyleSheet.create({
     transform: [{ rotate: '-12deg' }],
   },
   check: {
+    marginBottom: 'auto',
     width: 24,
     height: 24,
     borderRadius: 12,
@@ -104,7 +100,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   selectedCheck: { backgroundColor: palette.text, borderColor: palette.text },
-  outline: { position: 'absolute', inset: 0, borderRadius: radii.card, borderWidth: 1 },
-  selectedOutline: { borderWidth: 2, borderColor: palette.text },
+  name: { marginTop: 8 },
   remove: { position: 'absolute', top: TILE_MARGIN + 2, right: TILE_MARGIN + 2 },
 });

@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { memo, useDeferredValue, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useDraftActions, useDraftSelector } from '../../hooks/useDraft';
@@ -13,7 +13,8 @@ const GameChip = memo(function GameChip({ game, onSelectedChange }) {
 
 /** Keeps its height when empty, so that the grid does not move under the first tap. */
 export default function SelectedGameChips() {
-  const games = useDraftSelector(selectGames);
+  // Mounting a chip is the slowest part of a selection, so the tile's tick paints first.
+  const games = useDeferredValue(useDraftSelector(selectGames));
   const { setGameSelected } = useDraftActions();
   const scrollViewRef = useRef(null);
 

@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { layoutStyles } from '../../styles/layoutStyles';
@@ -10,7 +11,7 @@ import Typography from './Typography';
 const GRADIENT = [palette.buttonStart, palette.buttonEnd];
 
 /** `variant` is 'primary', 'secondary' or 'danger'. */
-export default function Button({
+function Button({
   label,
   icon,
   trailingIcon,
@@ -51,6 +52,8 @@ export default function Button({
     </Touchable>
   );
 }
+
+export default memo(Button);
 
 const styles = StyleSheet.create({
   button: {
