@@ -47,7 +47,8 @@ export default function GameGrid({ games, header, emptyState }) {
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}
       initialNumToRender={4}
-      maxToRenderPerBatch={2}
+      maxToRenderPerBatch={1}
+      updateCellsBatchingPeriod={16}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SegmentedButtons } from 'react-native-paper';
 
@@ -32,10 +33,10 @@ function createButton(resolution, isSelected) {
   };
 }
 
-export default function ResolutionControl({ value, onChange }) {
+function ResolutionControl({ value, onChange }) {
   function selectResolution(resolution) {
     playSelectionHaptic();
-    onChange(resolution);
+    onChange({ resolution });
   }
 
   return (
@@ -48,6 +49,8 @@ export default function ResolutionControl({ value, onChange }) {
     />
   );
 }
+
+export default memo(ResolutionControl);
 
 const styles = StyleSheet.create({
   control: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -8,7 +9,7 @@ import Button from '../ui/Button';
 import Typography from '../ui/Typography';
 
 /** A step's running summary, announced when it changes, beside the button to the next step. */
-export default function StepFooter({ figure, caption, captionTone = 'secondary', ...buttonProps }) {
+function StepFooter({ figure, caption, captionTone = 'secondary', ...buttonProps }) {
   useAnnouncement(`${figure}. ${caption}`);
   return (
     <ActionBar>
@@ -24,6 +25,8 @@ export default function StepFooter({ figure, caption, captionTone = 'secondary',
     </ActionBar>
   );
 }
+
+export default memo(StepFooter);
 
 const styles = StyleSheet.create({
   button: { minWidth: '43%' },

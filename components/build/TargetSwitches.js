@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { TIER_APPEARANCE } from '../../constants/tierAppearance';
 import { estimateBuild } from '../../recommender/estimateBuild';
 import { isIgpuAvailable } from '../../recommender/isIgpuAvailable';
@@ -23,7 +25,7 @@ function describeIgpu(catalogueIndex, input) {
   return `No graphics card.${saving} For esports games on low settings`;
 }
 
-export default function TargetSwitches({ catalogueIndex, input, onChange }) {
+function TargetSwitches({ catalogueIndex, input, isStreaming, isIgpuOn, onChange }) {
   return (
     <Card>
       <ToggleRow
@@ -31,7 +33,7 @@ export default function TargetSwitches({ catalogueIndex, input, onChange }) {
         iconColor={palette.orange}
         title="I’ll be streaming"
         detail={describeStreaming(catalogueIndex, input)}
-        isOn={input.streaming}
+        isOn={isStreaming}
         onChange={(streaming) => onChange({ streaming })}
       />
       {isIgpuAvailable(catalogueIndex, input) && (
@@ -40,10 +42,12 @@ export default function TargetSwitches({ catalogueIndex, input, onChange }) {
           iconColor={palette.teal}
           title="Integrated graphics"
           detail={describeIgpu(catalogueIndex, input)}
-          isOn={input.igpuMode}
+          isOn={isIgpuOn}
           onChange={(igpuMode) => onChange({ igpuMode })}
         />
       )}
     </Card>
   );
 }
+
+export default memo(TargetSwitches);

@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { TIER_APPEARANCE } from '../../constants/tierAppearance';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useDraftActions, useDraftSelector } from '../../hooks/useDraft';
@@ -14,28 +16,38 @@ import TierSelector from './TierSelector';
 export default function TargetsForm() {
   const { catalogueIndex } = useCatalogue();
   const input = useDraftSelector(selectInput);
+  // The pressed control paints first; the prices and rows that follow from it paint next.
+  const pricedInput = useDeferredValue(input);
   const { changeInput } = useDraftActions();
-  const tier = resolveTier(catalogueIndex, input);
+  const tier = resolveTier(catalogueIndex, pricedInput);
 
   return (
     <ScrollContent>
       <Typography variant="overline" tone="tertiary" headingLevel={2}>
         Screen resolution
       </Typography>
-      <ResolutionControl
-        value={input.resolution}
-        onChange={(resolution) => changeInput({ resolution })}
+      <ResolutionControl value={input.resolution} onChange={changeInput} />
+      <TargetSwitches
+        catalogueIndex={catalogueIndex}
+        input={pricedInput}
+        isStreaming={input.streaming}
+        isIgpuOn={input.igpuMode}
+        onChange={changeInput}
       />
-      <TargetSwitches catalogueIndex={catalogueIndex} input={input} onChange={changeInput} />
       <Typography variant="overline" tone="tertiary" headingLevel={2}>
         Budget and tier
       </Typography>
       <BudgetField />
-      <TierSelector catalogueIndex={catalogueIndex} input={input} onChange={changeInput} />
-      {!meetsResolution(catalogueIndex, tier, input.resolution) && (
+      <TierSelector
+        catalogueIndex={catalogueIndex}
+        input={pricedInput}
+        tierChoice={input.tierChoice}
+        onChange={changeInput}
+      />
+      {!meetsResolution(catalogueIndex, tier, pricedInput.resolution) && (
         <Notice
           tone="warning"
-          message={`${TIER_APPEARANCE[tier].name} is built for ${catalogueIndex.tierRules[tier].targetResolution}, so demanding games will run slower at ${input.resolution}. We’ll show you the framerates before you buy.`}
+          message={`${TIER_APPEARANCE[tier].name} is built for ${catalogueIndex.tierRules[tier].targetResolution}, so demanding games will run slower at ${pricedInput.resolution}. We’ll show you the framerates before you buy.`}
         />
       )}
       <Typography variant="caption" tone="tertiary">

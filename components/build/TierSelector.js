@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -16,9 +17,9 @@ import PressableCard from '../ui/PressableCard';
 import RadioMark from '../ui/RadioMark';
 import TierRow from './TierRow';
 
-export default function TierSelector({ catalogueIndex, input, onChange }) {
+function TierSelector({ catalogueIndex, input, tierChoice, onChange }) {
   const budgetPence = useSelector(selectBudgetPence);
-  const isAuto = input.tierChoice === 'auto';
+  const isAuto = tierChoice === 'auto';
   const autoTier = resolveTier(catalogueIndex, { ...input, tierChoice: 'auto' });
   const target = input.streaming ? `${input.resolution} with streaming` : input.resolution;
   const autoReason = `${target} calls for ${TIER_APPEARANCE[autoTier].name}`;
@@ -32,7 +33,7 @@ export default function TierSelector({ catalogueIndex, input, onChange }) {
         tierRule={catalogueIndex.tierRules[tier]}
         totalPence={totalPence}
         isWithinBudget={isWithinBudget(totalPence, budgetPence)}
-        isSelected={input.tierChoice === tier}
+        isSelected={tierChoice === tier}
         onSelect={onChange}
       />
     );
@@ -60,6 +61,8 @@ export default function TierSelector({ catalogueIndex, input, onChange }) {
     </View>
   );
 }
+
+export default memo(TierSelector);
 
 const styles = StyleSheet.create({
   autoCard: { padding: 0 },

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 
 import { TIER_APPEARANCE } from '../../constants/tierAppearance';
@@ -9,7 +10,7 @@ import StepFooter from './StepFooter';
 
 /** The running total. `caption` replaces the tier's name. */
 export default function TotalFooter({ caption, ...buttonProps }) {
-  const estimate = useDraftSelector(selectEstimate);
+  const estimate = useDeferredValue(useDraftSelector(selectEstimate));
   const budgetPence = useSelector(selectBudgetPence);
 
   if (!estimate) {

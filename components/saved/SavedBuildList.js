@@ -47,7 +47,7 @@ export default function SavedBuildList({ builds, conflicts }) {
       ListEmptyComponent={NoSavedBuilds}
       ListFooterComponent={!hasAccount && builds.length > 0 ? SignInHint : null}
       initialNumToRender={7}
-      maxToRenderPerBatch={6}
+      maxToRenderPerBatch={2}
       windowSize={5}
       contentContainerStyle={styles.content}
     />
