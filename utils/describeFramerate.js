@@ -19,7 +19,7 @@ export const ESTIMATION_METHODS = {
       'Estimated from processor tests: in this game the processor sets the limit, not the graphics card.',
   },
   lower_bound: {
-    label: 'At least',
+    label: 'At least this fast',
     explanation: 'Measured on slower integrated graphics than yours, so expect at least this.',
   },
 };

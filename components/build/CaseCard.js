@@ -51,46 +51,44 @@ function CaseCard({ option, games, resolution, onChange }) {
         isSelected={isSelected && doesFit}
         disabled={!doesFit}
         onPress={() => onChange({ caseId: casePart.id })}
-        style={[styles.card, !isStacked && layoutStyles.row, alternative && styles.openCard]}
+        style={[styles.card, alternative && styles.openCard]}
       >
-        <CaseImage
-          specs={casePart.specs}
-          size={isCompact ? 88 : 112}
-          hasGpu={recommendation.parts?.gpu !== null}
-          isDimmed={!doesFit}
-          isToScale
-        />
-        <View style={[styles.details, !isStacked && layoutStyles.fill]}>
-          <Typography variant="row" tone={doesFit ? 'text' : 'tertiary'}>
-            {casePart.name}
-          </Typography>
-          <Typography variant="caption" tone={doesFit ? 'secondary' : 'tertiary'}>
-            {size}
-          </Typography>
-          <View style={layoutStyles.spreadRow}>
-            <Typography variant="section" tone={doesFit ? 'text' : 'tertiary'}>
-              {price}
+        <View style={!isStacked && layoutStyles.row}>
+          <CaseImage
+            specs={casePart.specs}
+            size={isCompact ? 88 : 112}
+            hasGpu={recommendation.parts?.gpu !== null}
+            isDimmed={!doesFit}
+            isToScale
+          />
+          <View style={[styles.details, !isStacked && layoutStyles.fill]}>
+            <Typography variant="row" tone={doesFit ? 'text' : 'tertiary'}>
+              {casePart.name}
             </Typography>
-            <View>
-              <Badge {...badge} />
-            </View>
-          </View>
-          <Typography variant="caption" tone="secondary">
-            {summary}
-          </Typography>
-          {notes.map((note) => (
-            <View key={note} style={styles.note}>
-              <Icon
-                name={doesFit ? 'swap-horizontal' : 'alert'}
-                size={16}
-                color={palette.warning}
-              />
-              <Typography variant="caption" tone="warning" style={layoutStyles.fill}>
-                {note}
+            <Typography variant="caption" tone={doesFit ? 'secondary' : 'tertiary'}>
+              {size}
+            </Typography>
+            <View style={layoutStyles.spreadRow}>
+              <Typography variant="section" tone={doesFit ? 'text' : 'tertiary'}>
+                {price}
               </Typography>
+              <View>
+                <Badge {...badge} />
+              </View>
             </View>
-          ))}
+            <Typography variant="caption" tone="secondary">
+              {summary}
+            </Typography>
+          </View>
         </View>
+        {notes.map((note) => (
+          <View key={note} style={styles.note}>
+            <Icon name={doesFit ? 'swap-horizontal' : 'alert'} size={16} color={palette.warning} />
+            <Typography variant="caption" tone="warning" style={layoutStyles.fill}>
+              {note}
+            </Typography>
+          </View>
+        ))}
       </PressableCard>
       {alternative && (
         <CaseAlternative
@@ -107,8 +105,8 @@ function CaseCard({ option, games, resolution, onChange }) {
 export default memo(CaseCard);
 
 const styles = StyleSheet.create({
-  card: { padding: 10, paddingRight: 14 },
+  card: { padding: 10, paddingRight: 14, gap: 4 },
   openCard: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   details: { gap: 4 },
-  note: { flexDirection: 'row', gap: 6 },
+  note: { flexDirection: 'row', gap: 6, paddingLeft: 4 },
 });

@@ -38,7 +38,11 @@ export default function BuildHero({ build, totalLabel, budgetStatus }) {
           style={[styles.summary, !isStacked && layoutStyles.fill]}
         >
           <TierBadge tier={tier} />
-          <Typography variant="total" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          <Typography
+            variant="total"
+            style={isCompact && styles.compactTotal}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {total}
           </Typography>
           <Typography tone="secondary">{totalLabel}</Typography>
@@ -72,5 +76,6 @@ const styles = StyleSheet.create({
     borderColor: applyOpacity(palette.selection, 0.35),
   },
   row: { flexDirection: 'row', alignItems: 'center', marginBottom: 6 },
+  compactTotal: { fontSize: 34 },
   summary: { gap: 3 },
 });

@@ -7,6 +7,7 @@ import { getGameArtwork } from '../../utils/getGameArtwork';
 import ListRow from '../ui/ListRow';
 import Touchable from '../ui/Touchable';
 import Typography from '../ui/Typography';
+import FpsFigure from './FpsFigure';
 import FramerateBar from './FramerateBar';
 
 export default function FramerateRow({ game, prediction, onPress }) {
@@ -40,12 +41,7 @@ export default function FramerateRow({ game, prediction, onPress }) {
       style={styles.row}
     >
       <ListRow {...rowProps} detail={provenance}>
-        <Typography variant="figure">
-          ~{fps}{' '}
-          <Typography variant="label" tone="secondary">
-            fps
-          </Typography>
-        </Typography>
+        <FpsFigure fps={fps} variant="figure" />
       </ListRow>
       <View style={[layoutStyles.cardPadding, styles.evidence]}>
         <FramerateBar fps={fps} hasLabels />

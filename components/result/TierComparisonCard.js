@@ -6,23 +6,14 @@ import { isWithinBudget } from '../../recommender/prices';
 import { layoutStyles } from '../../styles/layoutStyles';
 import { describeOverBudget } from '../../utils/describeBudget';
 import { describeFailureReasons } from '../../utils/describeFit';
-import {
-  describeDearerButSlower,
-  describeSettings,
-  findGameName,
-  formatFps,
-} from '../../utils/describeFramerate';
+import { describeDearerButSlower, findGameName, formatFps } from '../../utils/describeFramerate';
 import { formatPounds, formatPriceDifference } from '../../utils/formatMoney';
 import { capitalise } from '../../utils/formatText';
 import IconBadge from '../ui/IconBadge';
 import PressableCard from '../ui/PressableCard';
 import Typography from '../ui/Typography';
 import BudgetStatus from './BudgetStatus';
-import FramerateBar from './FramerateBar';
-
-function formatPrediction({ fps, estimationMethod }) {
-  return `${estimationMethod === 'lower_bound' ? 'At least ' : ''}${formatFps(fps)}`;
-}
+import ComparedFramerate from './ComparedFramerate';
 
 function describeAction(isCurrent, doesFit) {
   if (isCurrent) return 'Your current tier';
@@ -45,11 +36,6 @@ export default function TierComparisonCard({ option, current, games, budgetPence
     ? `${parts.gpu?.specs.gpuModel ?? 'Integrated graphics'} with ${parts.cpu.name}`
     : describeFailureReasons(failureReasons);
   const note = difference && describeDearerButSlower(difference, games);
-  const figures = predictions.map((prediction) => ({
-    ...prediction,
-    gameName: findGameName(games, prediction.gameId),
-    text: formatPrediction(prediction),
-  }));
   const label = [
     name,
     headline,
@@ -57,7 +43,7 @@ export default function TierComparisonCard({ option, current, games, budgetPence
     isWithinBudget(totalPence, budgetPence) && 'within budget',
     doesFit && describeOverBudget(totalPence, budgetPence),
     summary,
-    ...figures.map(({ gameName, text }) => `${gameName} ${text}`),
+    ...predictions.map(({ gameId, fps }) => `${findGameName(games, gameId)} ${formatFps(fps)}`),
     note,
   ];
 
@@ -91,25 +77,12 @@ export default function TierComparisonCard({ option, current, games, budgetPence
       <Typography variant="caption" tone={doesFit ? 'secondary' : 'warning'}>
         {summary}
       </Typography>
-      {figures.map(({ gameId, gameName, fps, text, conditions }) => (
-        <View key={gameId} style={styles.figure}>
-          <View style={layoutStyles.spreadRow}>
-            <Typography style={layoutStyles.shrink}>{gameName}</Typography>
-            <Typography
-              variant={fps === null ? 'label' : 'section'}
-              tone={fps === null ? 'tertiary' : 'text'}
-              style={layoutStyles.shrink}
-            >
-              {text}
-            </Typography>
-          </View>
-          {fps !== null && <FramerateBar fps={fps} />}
-          {conditions && (
-            <Typography variant="caption" tone="tertiary">
-              {describeSettings(conditions)}
-            </Typography>
-          )}
-        </View>
+      {predictions.map((prediction) => (
+        <ComparedFramerate
+          key={prediction.gameId}
+          gameName={findGameName(games, prediction.gameId)}
+          prediction={prediction}
+        />
       ))}
       {note && (
         <Typography variant="caption" tone="tertiary">
@@ -124,5 +97,4 @@ const styles = StyleSheet.create({
   header: { flexWrap: 'wrap' },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
   price: { alignItems: 'flex-end' },
-  figure: { gap: 4 },
 });

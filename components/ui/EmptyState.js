@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsCompact } from '../../hooks/useLayoutDensity';
 import { layoutStyles } from '../../styles/layoutStyles';
 import Button from './Button';
 import IconBadge from './IconBadge';
@@ -18,10 +19,11 @@ export default function EmptyState({
   onAction,
   children,
 }) {
+  const iconSize = useIsCompact() ? 56 : 84;
   useAnnouncement(title);
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      {artwork ?? <IconBadge icon={icon} color={iconColor} size={84} />}
+      {artwork ?? <IconBadge icon={icon} color={iconColor} size={iconSize} />}
       <Typography
         variant="figure"
         headingLevel={2}

@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: radii.card,
     flexWrap: 'wrap',
+    justifyContent: 'space-between',
     rowGap: 4,
   },
   badge: { marginTop: 4 },
