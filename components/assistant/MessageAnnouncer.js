@@ -17,7 +17,12 @@ export default function MessageAnnouncer({ newestMessage }) {
   useAnnouncement(announcement);
 
   return (
-    <Typography role="status" aria-live="polite" tone="background" style={styles.visuallyHidden}>
+    <Typography
+      role="status"
+      accessibilityLiveRegion="polite"
+      tone="background"
+      style={styles.visuallyHidden}
+    >
       {announcement}
     </Typography>
   );

@@ -13,7 +13,7 @@ function StepFooter({ figure, caption, captionTone = 'secondary', ...buttonProps
   useAnnouncement(`${figure}. ${caption}`);
   return (
     <ActionBar>
-      <View role="status" aria-live="polite" style={layoutStyles.fill}>
+      <View role="status" aria-live="polite" collapsable={false} style={layoutStyles.fill}>
         <Typography variant="figure" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {figure}
         </Typography>

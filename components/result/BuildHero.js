@@ -35,6 +35,7 @@ export default function BuildHero({ build, totalLabel, budgetStatus }) {
         <View
           role="status"
           aria-live="polite"
+          collapsable={false}
           style={[styles.summary, !isStacked && layoutStyles.fill]}
         >
           <TierBadge tier={tier} />

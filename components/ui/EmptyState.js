@@ -22,7 +22,7 @@ export default function EmptyState({
   const iconSize = useIsCompact() ? 56 : 84;
   useAnnouncement(title);
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {artwork ?? <IconBadge icon={icon} color={iconColor} size={iconSize} />}
       <Typography
         variant="figure"

@@ -5,7 +5,7 @@ import Typography from './Typography';
 export default function ErrorText({ children }) {
   useAnnouncement(children);
   return (
-    <Typography role="alert" aria-live="assertive" variant="caption" tone="error">
+    <Typography role="alert" accessibilityLiveRegion="assertive" variant="caption" tone="error">
       {children}
     </Typography>
   );

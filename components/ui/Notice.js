@@ -33,7 +33,7 @@ export default function Notice({
     >
       <Icon name={icon} color={color} />
       <View style={layoutStyles.fill}>
-        <Typography role="status" aria-live="polite">
+        <Typography role="status" accessibilityLiveRegion="polite">
           {message}
         </Typography>
         {children ? <View style={styles.actions}>{children}</View> : null}

@@ -13,7 +13,7 @@ import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import catalogue from '../fixtures/catalogue.json';
 import { answerTargets, openResult, selectGames } from '../support/buildFlow';
-import { pressButton, renderApp } from '../support/renderApp';
+import { pressButton, renderApp, typeText } from '../support/renderApp';
 import { actAndFlush } from '../support/renderRuntimeHook';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
@@ -81,6 +81,18 @@ test('lifts a dialog’s button above the keyboard', async () => {
   expect(container).toHaveStyle({ paddingBottom: KEYBOARD_HEIGHT });
 });
 
+test('passes the first tap to a button under an empty search while the keyboard is open', async () => {
+  await renderApp();
+  await typeText('Search games', 'gta 6');
+
+  const tapInterceptor = findAncestor(
+    await screen.findByRole('button', { name: 'Add “gta 6”' }),
+    ({ type, props }) => type === 'RCTScrollView' && props.keyboardShouldPersistTaps !== 'handled',
+  );
+
+  expect(tapInterceptor).toBeNull();
+});
+
 test('closes a dialog, and not its screen, on the system back request', async () => {
   await openResult();
   await pressButton('Save');
@@ -139,9 +151,18 @@ test('announces the running total to the screen reader', async () => {
     screen.getByText('Vanguard, estimated'),
     ({ props }) => props['aria-live'] === 'polite',
   );
-  expect(liveRegion).toBeTruthy();
+  expect(liveRegion.props.collapsable).toBe(false);
   // VoiceOver ignores live regions.
   expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat().slice(-1)).toEqual(
     Platform.OS === 'ios' ? ['£2,201. Vanguard, estimated'] : [],
   );
+});
+
+test('makes a field’s error an Android live region', async () => {
+  await renderApp();
+  await pressButton('Add a game');
+
+  await pressButton('Add game');
+
+  expect(screen.getByRole('alert')).toHaveProp('accessibilityLiveRegion', 'assertive');
 });
