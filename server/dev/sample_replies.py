@@ -2,7 +2,6 @@
 
 import math
 import re
-from decimal import Decimal
 from typing import Any
 
 BuildData = dict[str, Any]
@@ -13,12 +12,6 @@ EXTRAS_SECTION = "**What else you\N{RIGHT SINGLE QUOTATION MARK}ll need**"
 
 def get_part_name(build: BuildData, category: str) -> str:
     return f"**{build['parts'][category]['name']}**"
-
-
-def format_total(build: BuildData) -> str:
-    """Return the total in whole pounds, rounded half up as in the app."""
-    pounds = Decimal(re.sub(r"[£,]", "", build["total"]))
-    return f"£{math.floor(pounds + Decimal('0.5')):,}"
 
 
 def list_power_figures(build: BuildData) -> str:
@@ -89,7 +82,7 @@ def describe_monitor(build: BuildData) -> str:
 
 def describe_extras(build: BuildData) -> str:
     return (
-        f"The **{format_total(build)}** covers the PC's parts. You will also need:\n\n"
+        f"The **{build['total']}** covers the PC's parts. You will also need:\n\n"
         f"- A **{build['resolution']}** monitor\n"
         "- Windows 11, and a USB stick to install it from\n"
         "- A keyboard and a mouse\n"
@@ -118,7 +111,7 @@ def describe_overview(build: BuildData) -> str:
     graphics = get_part_name(build, "gpu") if build["parts"]["gpu"] else "its integrated graphics"
     return (
         f"This {build['tier'].title()} build pairs the {get_part_name(build, 'cpu')} with "
-        f"{graphics}, for about **{format_total(build)}** in all.\n\n"
+        f"{graphics}, for about **{build['total']}** in all.\n\n"
         "Ask me about power, framerates, fit, upgrades, extras or putting it together."
     )
 

@@ -1,7 +1,6 @@
 """The build and the catalogue's parts as data for the prompt. Every text has a length limit."""
 
 import json
-from decimal import Decimal
 
 from kitted.assistant.schemas import BuildSummary
 from kitted.builds.schemas import Prediction
@@ -21,7 +20,8 @@ def clip_text(text: str, max_length: int) -> str:
 
 
 def format_price(price_pence: int) -> str:
-    return clip_text(f"£{Decimal(price_pence) / 100:,.2f}", MAX_LABEL_LENGTH)
+    """Return whole pounds, rounded half up as the app shows them."""
+    return clip_text(f"£{(price_pence + 50) // 100:,}", MAX_LABEL_LENGTH)
 
 
 def describe_specs(part: Part) -> str:

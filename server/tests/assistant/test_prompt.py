@@ -44,17 +44,20 @@ def get_catalogue_rows(prompt):
     return [line.split(" | ") for line in lines[lines.index(CATALOGUE_HEADING) + 1 :]]
 
 
+def test_prompt_rounds_half_a_pound_up():
+    request = create_assistant_request("Hello")
+    request["buildSummary"]["totalPence"] = 228_450
+
+    assert get_build_data(get_prompt(request))["total"] == "£2,285"
+
+
 def test_prompt_holds_the_build():
     build = get_build_data(get_prompt(create_assistant_request("Hello")))
 
-    assert (build["tier"], build["resolution"], build["total"]) == (
-        "vanguard",
-        "1440p",
-        "£2,201.36",
-    )
+    assert (build["tier"], build["resolution"], build["total"]) == ("vanguard", "1440p", "£2,201")
     assert build["parts"]["cpu"] == {
         "name": "AMD Ryzen 7 9800X3D",
-        "price": "£369.00",
+        "price": "£369",
         "specs": "socket=AM5 tdpW=120 coreCount=8 hasIgpu=True",
     }
     assert build["checks"]["power"]["requiredW"] == 748.5
