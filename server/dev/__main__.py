@@ -1,6 +1,5 @@
 """`python -m dev`: prepare the database, then serve with the fakes."""
 
-import asyncio
 import os
 import signal
 import sys
@@ -14,7 +13,7 @@ from dev.app import STATE_DIRECTORY_VARIABLE
 from dev.databases import create_database_if_missing, migrate_database
 from dev.settings import DevelopmentSettings
 from kitted.catalogue.service import publish_if_empty
-from kitted.database import create_database_engine, create_session_factory
+from kitted.database import run_with_database
 from kitted.serving import run_server
 from kitted.settings import load_settings_or_exit
 
@@ -34,20 +33,17 @@ def prepare_database_or_exit(database_url: str) -> None:
         sys.exit(f"Cannot use the database {make_url(database_url)}\n{cause}\n\n{DATABASE_ADVICE}")
 
 
-async def publish_starter_tables(settings: DevelopmentSettings) -> None:
-    engine = create_database_engine(settings.database_url)
-    try:
-        await publish_if_empty(
-            create_session_factory(engine), settings.catalogue_directory, settings.affiliate_query
-        )
-    finally:
-        await engine.dispose()
+def publish_starter_tables(settings: DevelopmentSettings) -> None:
+    directory, affiliate_query = settings.catalogue_directory, settings.affiliate_query
+    run_with_database(
+        settings, lambda sessions: publish_if_empty(sessions, directory, affiliate_query)
+    )
 
 
 def main() -> None:
     settings = load_settings_or_exit(DevelopmentSettings)
     prepare_database_or_exit(settings.database_url)
-    asyncio.run(publish_starter_tables(settings))
+    publish_starter_tables(settings)
     # uvicorn raises SIGTERM again after its shutdown, which by default would skip the clean-up.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())
     with TemporaryDirectory(prefix="kitted-dev-") as state_directory:

@@ -1,6 +1,6 @@
 from pydantic import DirectoryPath, SecretStr
 
-from kitted.settings import SERVER_DIRECTORY, Settings
+from kitted.settings import STARTER_TABLES_DIRECTORY, Settings
 
 
 class DevelopmentSettings(Settings):
@@ -9,4 +9,4 @@ class DevelopmentSettings(Settings):
     # Constant, so that sessions survive a restart. Production rejects it as weak.
     jwt_secret: SecretStr = SecretStr("kitted-" * 5)
     cors_origin_regex: str | None = r"https?://(localhost|127\.0\.0\.1)(:[0-9]+)?"
-    catalogue_directory: DirectoryPath = SERVER_DIRECTORY / "catalogue"
+    catalogue_directory: DirectoryPath = STARTER_TABLES_DIRECTORY

@@ -1,11 +1,10 @@
 """The curator's commands: `python -m kitted catalogue --help`."""
 
-import asyncio
-from collections.abc import Awaitable, Callable, Iterable, Iterator
+from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from datetime import UTC, datetime
 from pathlib import Path
-from typing import Annotated, NoReturn, TypeVar
+from typing import Annotated, NoReturn
 
 import typer
 from psycopg.errors import UndefinedTable
@@ -21,18 +20,9 @@ from kitted.catalogue.problems import ImportTooLargeError, InvalidImportError
 from kitted.catalogue.publication import build_publication
 from kitted.catalogue.report import measure_coverage
 from kitted.catalogue.report_text import format_coverage, format_errors, format_report
-from kitted.database import (
-    DATABASE_OUTAGE_ERRORS,
-    SessionFactory,
-    create_database_engine,
-    create_session_factory,
-)
+from kitted.database import DATABASE_OUTAGE_ERRORS, run_with_database
 from kitted.errors import ApiError
-from kitted.settings import SERVER_DIRECTORY, Settings, load_settings_or_exit
-
-ResultT = TypeVar("ResultT")
-
-STARTER_TABLES_DIRECTORY = SERVER_DIRECTORY / "catalogue"
+from kitted.settings import STARTER_TABLES_DIRECTORY, Settings, load_settings_or_exit
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 catalogue_app = typer.Typer(no_args_is_help=True, help="Maintain the published catalogue.")
@@ -72,21 +62,6 @@ def exit_on_expected_error() -> Iterator[None]:
         exit_with_error("The database has no catalogue tables. Run `alembic upgrade head`.")
     except OSError as error:
         exit_with_error(f"{error.filename}: {error.strerror}. Check the path and its permissions.")
-
-
-def run_with_database(
-    settings: Settings, operation: Callable[[SessionFactory], Awaitable[ResultT]]
-) -> ResultT:
-    async def run_operation() -> ResultT:
-        engine = create_database_engine(settings.database_url)
-        try:
-            return await operation(create_session_factory(engine))
-        finally:
-            await engine.dispose()
-
-    # psycopg does not support the default event loop of Windows.
-    with asyncio.Runner(loop_factory=asyncio.SelectorEventLoop) as runner:
-        return runner.run(run_operation())
 
 
 def describe_outcome(report: ImportReport) -> str:

@@ -1,9 +1,10 @@
 """The SQLAlchemy base class, the engine and the per-request session."""
 
+import asyncio
 import logging
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Awaitable, Callable
 from datetime import datetime
-from typing import Annotated, Any, ClassVar
+from typing import Annotated, Any, ClassVar, TypeVar
 
 import psycopg
 from fastapi import Depends, Request
@@ -16,9 +17,12 @@ from sqlalchemy.ext.asyncio import (
 )
 from sqlalchemy.orm import DeclarativeBase
 
+from kitted.settings import Settings
+
 logger = logging.getLogger(__name__)
 
 SessionFactory = async_sessionmaker[AsyncSession]
+ResultT = TypeVar("ResultT")
 
 POOL_TIMEOUT_SECONDS = 10
 
@@ -69,6 +73,23 @@ def create_database_engine(database_url: str, pool_size: int = 5) -> AsyncEngine
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
+
+
+def run_with_database(
+    settings: Settings, operation: Callable[[SessionFactory], Awaitable[ResultT]]
+) -> ResultT:
+    """Run `operation` from synchronous code, on an engine that is disposed of afterwards."""
+
+    async def run_operation() -> ResultT:
+        engine = create_database_engine(settings.database_url)
+        try:
+            return await operation(create_session_factory(engine))
+        finally:
+            await engine.dispose()
+
+    # psycopg does not support the default event loop of Windows.
+    with asyncio.Runner(loop_factory=asyncio.SelectorEventLoop) as runner:
+        return runner.run(run_operation())
 
 
 async def get_session(request: Request) -> AsyncIterator[AsyncSession]:

@@ -23,6 +23,7 @@ from pydantic import (
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
+STARTER_TABLES_DIRECTORY = SERVER_DIRECTORY / "catalogue"
 
 MIN_SECRET_LENGTH = 32
 MIN_DISTINCT_SECRET_CHARACTERS = 10

@@ -2,12 +2,9 @@
 
 from collections.abc import Iterator
 from itertools import chain, zip_longest
-from typing import get_args
 
 from kitted.assistant.schemas import BuildSummary
-from kitted.catalogue.schemas import Catalogue, Part, Tier
-
-TIERS: tuple[Tier, ...] = get_args(Tier)
+from kitted.catalogue.schemas import TIERS, Catalogue, Part
 
 
 def get_candidates(summary: BuildSummary, catalogue: Catalogue) -> Iterator[tuple[str, Part]]:

@@ -11,7 +11,7 @@ from kitted.catalogue.files import ImportFile, load_directory
 from kitted.catalogue.merging import merge_import
 from kitted.catalogue.publication import add_affiliate_query, build_publication
 from kitted.catalogue.report import build_report
-from kitted.cli import STARTER_TABLES_DIRECTORY
+from kitted.settings import STARTER_TABLES_DIRECTORY
 from tests.catalogue.frozen_catalogue import CATALOGUE_PATH
 from tests.catalogue.imports import (
     CPU_ID,
