@@ -11,6 +11,25 @@ export function findMinBy(items, getValue) {
 }
 
 /**
+ * Groups items by key, in their original order.
+ *
+ * @template T, K
+ * @param {Iterable<T>} items
+ * @param {(item: T) => K} getKey
+ * @returns {Map<K, T[]>}
+ */
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/**
  * Wraps `compute` so that it runs once for each distinct key.
  *
  * @template T, R

@@ -18,6 +18,9 @@ export const PART_CATEGORIES = [
   'storage',
 ];
 
+/** The categories for which a tier lists candidates. The user picks the case. */
+export const CANDIDATE_CATEGORIES = PART_CATEGORIES.filter((category) => category !== 'case');
+
 export const MAX_GAME_COUNT = 30;
 
 /** Lengths of a custom game's name, in code points. */

@@ -1,10 +1,8 @@
 /** @import { Benchmark, BenchmarkConditions, Candidates, Catalogue } from './types.js' */
 /** @import { Game, Part, Resolution, Tier, TierRule } from './types.js' */
-import { memoizeBy } from './collections.js';
-import { PART_CATEGORIES } from './constants.js';
+import { groupBy, memoizeBy } from './collections.js';
+import { CANDIDATE_CATEGORIES } from './constants.js';
 import { compareByPrice } from './prices.js';
-
-const CANDIDATE_CATEGORIES = PART_CATEGORIES.filter((category) => category !== 'case');
 
 /**
  * @typedef {object} CatalogueIndex
@@ -35,12 +33,7 @@ function indexById(records) {
 
 /** Only groups the rows by game; a game's rows get their keys when a build first includes it. */
 function indexBenchmarks(benchmarks) {
-  const rowsByGameId = new Map();
-  for (const row of benchmarks) {
-    const rows = rowsByGameId.get(row.gameId);
-    if (rows) rows.push(row);
-    else rowsByGameId.set(row.gameId, [row]);
-  }
+  const rowsByGameId = groupBy(benchmarks, (row) => row.gameId);
   const createEntry = (row) => [getBenchmarkKey(row.gpuId, row.cpuId, row.resolution), row];
   return memoizeBy(
     (gameId) => gameId,

@@ -20,3 +20,8 @@ export function formatDuration(seconds) {
   if (minutes <= 90) return formatCount(minutes, 'minute');
   return formatCount(Math.ceil(minutes / 60), 'hour');
 }
+
+/** Returns the first `maxLength` code points of `text`, never splitting a surrogate pair. */
+export function truncateText(text, maxLength) {
+  return [...text].slice(0, maxLength).join('');
+}

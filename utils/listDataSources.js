@@ -1,16 +1,9 @@
-function groupBy(records, getKey) {
-  const groups = new Map();
-  for (const record of records) {
-    const key = getKey(record);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(record);
-  }
-  return [...groups];
-}
+import { groupBy } from '../recommender/collections';
 
 /** @returns {{name: string, siteUrl: string, reviewCount: number}[]} most reviews first */
 export function listPublishers(catalogueIndex) {
-  return groupBy(catalogueIndex.conditionsById.values(), ({ publisher }) => publisher)
+  const groups = groupBy(catalogueIndex.conditionsById.values(), ({ publisher }) => publisher);
+  return [...groups]
     .map(([name, conditions]) => ({
       name,
       siteUrl: new URL(conditions[0].url).origin,
@@ -21,7 +14,8 @@ export function listPublishers(catalogueIndex) {
 
 /** @returns {{name: string, priceCount: number}[]} most prices first */
 export function listRetailers(catalogueIndex) {
-  return groupBy(catalogueIndex.partsById.values(), ({ retailerName }) => retailerName)
+  const groups = groupBy(catalogueIndex.partsById.values(), ({ retailerName }) => retailerName);
+  return [...groups]
     .map(([name, parts]) => ({ name, priceCount: parts.length }))
     .sort((first, second) => second.priceCount - first.priceCount);
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { filterByConfiguration, getConfiguration } from '../../utils/buildConfiguration';
+import { truncateText } from '../../utils/formatText';
 import { getErrorCode } from '../api/ApiError';
 import { fetchAssistantReply } from '../api/assistantApi';
 import { getCurrentOwnerId } from '../database/accountRepository';
@@ -12,7 +13,6 @@ import {
   markMessageDone,
   markMessageFailed,
 } from '../database/messageRepository';
-import { truncateText } from '../truncateText';
 
 const MAX_HISTORY_MESSAGE_COUNT = 10;
 const MAX_HISTORY_TEXT_LENGTH = 1_000;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { BUILD_NAME_LIMITS } from '../../utils/validateName';
 import {
   clearUploadOffer,
   getCurrentOwnerId,
@@ -19,13 +20,12 @@ import { createEditVersion } from '../sync/mergeRules';
 import { assignGuestBuild, putLocalRecord } from './buildOwnership';
 import { createCopyName } from './createCopyName';
 
-const MAX_NAME_LENGTH = 40;
-
 function normalizeName(name) {
+  const { minLength, maxLength } = BUILD_NAME_LIMITS;
   const trimmedName = name.trim();
   const length = [...trimmedName].length;
-  if (length < 1 || length > MAX_NAME_LENGTH) {
-    throw new RangeError(`name must have 1 to ${MAX_NAME_LENGTH} code points, got ${length}`);
+  if (length < minLength || length > maxLength) {
+    throw new RangeError(`name must have ${minLength} to ${maxLength} code points, got ${length}`);
   }
   return trimmedName;
 }
@@ -75,7 +75,7 @@ export function createBuildService({ database, deviceId, getTimeMs, onChange }) 
   async function insertCopy(connection, ownerId, record) {
     const summaries = await listBuildSummaries(connection, await getCurrentOwnerId(connection));
     const usedNames = new Set(summaries.map((summary) => summary.name));
-    const name = createCopyName(record.name, usedNames, MAX_NAME_LENGTH);
+    const name = createCopyName(record.name, usedNames, BUILD_NAME_LIMITS.maxLength);
     return insertBuild(connection, ownerId, { ...record, name });
   }
 

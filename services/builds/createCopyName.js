@@ -1,4 +1,4 @@
-import { truncateText } from '../truncateText';
+import { truncateText } from '../../utils/formatText';
 
 const COPY_SUFFIX_PATTERN = / \(copy( \d+)?\)$/;
 

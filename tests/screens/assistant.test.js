@@ -3,7 +3,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { answerTargets, changeCase, openResult, saveBuild } from '../support/buildFlow';
 import { ASSISTANT_REPLY, createFakeServer } from '../support/createFakeServer';
 import { createTestServices } from '../support/createTestServices';
-import { openTab, pressButton, pressControl, renderApp, typeText } from '../support/renderApp';
+import {
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+  typeText,
+} from '../support/renderApp';
 import { actAndFlush } from '../support/renderRuntimeHook';
 import { flushPromises, startDevice, startSignedInDevice } from '../support/startDevice';
 
@@ -38,8 +45,7 @@ async function changeBuild(name) {
 }
 
 async function restartOnAssistant(services) {
-  screen.unmount();
-  await renderApp(services);
+  await restartApp(services);
   await openTab('Assistant');
 }
 

@@ -3,7 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { Linking, Share } from 'react-native';
 
 import { answerTargets, continueToResult, openResult } from '../support/buildFlow';
-import { pressButton, renderApp, typeText } from '../support/renderApp';
+import { pressButton, renderApp, restartApp, typeText } from '../support/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -15,9 +15,8 @@ async function copyLink() {
 
 /** Starts the app again from `url`: on the same device if `services` is given. */
 async function openLink(url, services) {
-  screen.unmount();
   Linking.getInitialURL.mockResolvedValueOnce(url);
-  await renderApp(services);
+  await restartApp(services);
 }
 
 test('sends the parts list with its date, disclosure and link to the share sheet', async () => {

@@ -6,17 +6,12 @@ import catalogue from '../fixtures/catalogue.json';
 import { answerTargets, continueToResult, openResult, selectGames } from '../support/buildFlow';
 import { createFakeServer } from '../support/createFakeServer';
 import { createTestServices } from '../support/createTestServices';
-import { pressButton, renderApp } from '../support/renderApp';
+import { pressButton, renderApp, restartApp } from '../support/renderApp';
 
 function createServicesWithFreshPrices() {
   const priceCheckedOn = new Date().toISOString().slice(0, 10);
   const parts = catalogue.parts.map((part) => ({ ...part, priceCheckedOn }));
   return createTestServices({ server: createFakeServer({ catalogue: { ...catalogue, parts } }) });
-}
-
-async function restartApp(services) {
-  screen.unmount();
-  await renderApp(services);
 }
 
 afterEach(() => jest.restoreAllMocks());

@@ -4,12 +4,18 @@ import App from '../../App';
 import { createTestServices } from './createTestServices';
 import { actAndFlush } from './renderRuntimeHook';
 
-/** Renders the whole app and waits for its tab bar. Passing the same `services` is a restart. */
+/** Renders the whole app and waits for its tab bar. Returns the services. */
 export async function renderApp(services = createTestServices()) {
   render(<App services={services} />);
   await screen.findByRole('tab', { name: 'Build' });
   await actAndFlush();
   return services;
+}
+
+/** Unmounts the app and renders it again: on the same device if `services` is given. */
+export function restartApp(services) {
+  screen.unmount();
+  return renderApp(services);
 }
 
 /** Matches an accessible name that starts with `text`. */
