@@ -27,7 +27,7 @@ function useCustomGameMutation(writeChange) {
   });
 }
 
-/** Mutation from `{name, id?}` to the stored game, which has another id if the name existed. */
+/** Mutation from `{name}` to the new game, or to the existing one with that name. */
 export function useAddCustomGame() {
   return useCustomGameMutation(addCustomGame);
 }

@@ -7,7 +7,6 @@ import { compareByPrice } from './prices.js';
 /**
  * @typedef {object} CatalogueIndex
  * @property {string} version
- * @property {string} publishedAt
  * @property {Game[]} games In catalogue order.
  * @property {Map<string, Game>} gamesById
  * @property {Map<string, Part>} partsById
@@ -63,7 +62,6 @@ export function indexCatalogue(catalogue) {
   const partsById = indexById(catalogue.parts);
   return {
     version: catalogue.version,
-    publishedAt: catalogue.publishedAt,
     games: catalogue.games,
     gamesById: indexById(catalogue.games),
     partsById,

@@ -25,10 +25,12 @@ export function describePriceDate(parts) {
   return `Prices last updated ${formatCalendarDate(getOldestPriceDate(parts))}`;
 }
 
-export function hasOldPrices(parts, nowMs = Date.now()) {
-  return nowMs - Date.parse(getOldestPriceDate(parts)) > MAX_FRESH_PRICE_AGE_MS;
+/** Returns whether any part's price was checked more than 14 days ago. */
+export function hasOldPrices(parts) {
+  return Date.now() - Date.parse(getOldestPriceDate(parts)) > MAX_FRESH_PRICE_AGE_MS;
 }
 
+/** Returns the link that opens the build's input at current prices. */
 export function createShareUrl({ input, games }) {
   return `${LINK_PREFIXES[0]}${SHARE_PATH.slice(1)}?${encodeShareQuery(input, games)}`;
 }

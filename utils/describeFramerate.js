@@ -41,6 +41,7 @@ export function describeSettings({ preset, upscaling, rayTracing }) {
     .join(', ');
 }
 
+/** Returns the name of `gameId`, which `games` must contain. */
 export function findGameName(games, gameId) {
   return games.find((game) => game.id === gameId).name;
 }

@@ -5,9 +5,9 @@ import { Surface } from 'react-native-paper';
 import { palette, radii } from '../../styles/theme';
 
 /** A surface whose children are rows, with a divider between each two. */
-export default function Card({ children, style, ...surfaceProps }) {
+export default function Card({ children, style }) {
   return (
-    <Surface elevation={0} style={[styles.card, style]} {...surfaceProps}>
+    <Surface elevation={0} style={[styles.card, style]}>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={child.key}>
           {index > 0 && <View style={styles.divider} />}

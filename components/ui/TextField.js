@@ -13,13 +13,11 @@ export default function TextField({
   icon,
   hint,
   error,
-  containerStyle,
-  style,
   contentStyle,
   ...inputProps
 }) {
   return (
-    <View style={[styles.field, containerStyle]}>
+    <View style={styles.field}>
       {!isLabelHidden && (
         <Typography aria-hidden variant="label" tone="secondary">
           {label}
@@ -35,7 +33,7 @@ export default function TextField({
           maxFontSizeMultiplier={2}
           placeholderTextColor={palette.tertiary}
           outlineStyle={styles.outline}
-          style={[styles.input, style]}
+          style={styles.input}
           contentStyle={[icon && styles.contentBesideIcon, contentStyle]}
           dense
           {...inputProps}

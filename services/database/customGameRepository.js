@@ -11,19 +11,20 @@ export async function listCustomGames(connection) {
 }
 
 /**
- * Adds a game unless its id or its name (ignoring case and spacing) is already stored.
+ * Adds a game unless its name (ignoring case and spacing) is already stored.
  *
- * @returns {Promise<CustomGame>} the stored game, whose id can differ from `id`
+ * @returns {Promise<CustomGame>} the new or the existing game
  */
-export async function addCustomGame(connection, { id = `custom-${randomUUID()}`, name }) {
+export async function addCustomGame(connection, { name }) {
   const displayName = name.trim().replace(/\s+/g, ' ');
   const normalizedName = displayName.normalize('NFKC').toLowerCase();
   const existingRow = await connection.getFirstAsync(
-    'SELECT id, name FROM custom_games WHERE id = ? OR normalized_name = ?',
-    [id, normalizedName],
+    'SELECT id, name FROM custom_games WHERE normalized_name = ?',
+    [normalizedName],
   );
   if (existingRow) return toCustomGame(existingRow);
 
+  const id = `custom-${randomUUID()}`;
   await connection.runAsync(
     'INSERT INTO custom_games (id, name, normalized_name) VALUES (?, ?, ?)',
     [id, displayName, normalizedName],
