@@ -9,7 +9,7 @@ const SETTING_KEYS = ['preset', 'upscaling', 'rayTracing'];
  * @property {number} priceDifferencePence
  * @property {{gameId: string, fps: number | null, fpsDifference: number | null}[]} framerates
  *   `fps` is the other build's. `fpsDifference` is `null` when the figures are not comparable.
- * @property {string[]} dearerButSlowerGameIds Games in which the dearer of the two is slower.
+ * @property {string[]} slowerAtHigherPriceGameIds Games in which the dearer of the two is slower.
  * @property {boolean} isVendorDifferent Whether the graphics cards come from different vendors.
  */
 
@@ -51,7 +51,7 @@ export function compareBuilds(base, other) {
   return {
     priceDifferencePence,
     framerates,
-    dearerButSlowerGameIds: framerates
+    slowerAtHigherPriceGameIds: framerates
       .filter(({ fpsDifference }) => (fpsDifference ?? 0) * priceDifferencePence < 0)
       .map(({ gameId }) => gameId),
     isVendorDifferent: gpus.every(Boolean) && getVendorPrefix(gpus[0]) !== getVendorPrefix(gpus[1]),

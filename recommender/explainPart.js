@@ -11,7 +11,7 @@ const SELECTION_ORDER = ['gpu', 'cpu', 'motherboard', 'cooler', 'ram', 'storage'
  * @property {'cheapest_compatible' | 'designated_apu' | 'chosen_case' | 'cheapest_case'} code
  * @property {number} candidateCount Including the part; for storage, those of the requested size.
  * @property {{part: Part, reasons: FailureReason[]}[]} cheaperCandidates Cheapest first.
- * @property {{part: Part, priceDifferencePence: number} | null} nextDearer The next candidate with
+ * @property {{part: Part, priceDifferencePence: number} | null} nextByPrice The next candidate with
  *   which a complete build exists.
  */
 
@@ -20,7 +20,7 @@ function explainCase(catalogueIndex, input) {
     code: input.caseId === null ? 'cheapest_case' : 'chosen_case',
     candidateCount: catalogueIndex.curatedCases.length,
     cheaperCandidates: [],
-    nextDearer: null,
+    nextByPrice: null,
   };
 }
 
@@ -57,7 +57,7 @@ export function explainPart(catalogueIndex, input, part) {
     cheaperCandidates: alternatives
       .filter((other) => other.pricePence < selected.pricePence)
       .map((other) => ({ part: other, reasons: getReasons(other) })),
-    nextDearer: nextPart
+    nextByPrice: nextPart
       ? { part: nextPart, priceDifferencePence: nextPart.pricePence - selected.pricePence }
       : null,
   };

@@ -29,7 +29,7 @@ export default function AssistantScreen({ navigation }) {
   const ownerId = useOwnerId();
   const isOnline = useIsOnline();
   const isCompact = useIsCompact();
-  const isThreadCramped = useIsKeyboardVisible() && isCompact;
+  const isHeightLimited = useIsKeyboardVisible() && isCompact;
 
   const messages = messagesQuery.data;
   const isReady = Boolean(build && messages);
@@ -80,7 +80,7 @@ export default function AssistantScreen({ navigation }) {
         key={build.id}
         messages={messages}
         configuration={configuration}
-        suggestions={isThreadCramped ? [] : suggestions}
+        suggestions={isHeightLimited ? [] : suggestions}
         isSendDisabled={isSendDisabled}
         onAsk={(text) => sendMessage.mutate(createMessage(text), WRITE_OPTIONS)}
         onRetry={retryQuestion}
@@ -101,7 +101,7 @@ export default function AssistantScreen({ navigation }) {
         />
       }
     >
-      {attachment && !isThreadCramped && (
+      {attachment && !isHeightLimited && (
         <AttachedBuildCard attachment={attachment} options={options} onChange={attachBuild} />
       )}
       {renderContent()}

@@ -21,9 +21,9 @@ const ADVICE = {
     message: `${tierName} does the job for ${difference}: it runs all your games at ${HIGH_REFRESH_FPS} fps or more${hasCappedGame ? ', or at their built-in limit' : ''}.`,
     actionLabel: `Switch to ${tierName}`,
   }),
-  over_budget: ({ tierName, newTotal, outlook }) => ({
+  over_budget: ({ tierName, newTotal, framerateClause }) => ({
     tone: 'warning',
-    message: `${tierName} is the best tier within your budget, at ${newTotal}${outlook}.`,
+    message: `${tierName} is the best tier within your budget, at ${newTotal}${framerateClause}.`,
     actionLabel: `Switch to ${tierName}`,
   }),
   igpu_in_budget: ({ newTotal }) => ({
@@ -31,9 +31,9 @@ const ADVICE = {
     message: `Only a PC without a graphics card is within your budget: it costs ${newTotal} and suits esports games on low settings.`,
     actionLabel: 'Use integrated graphics',
   }),
-  cheapest_tier: ({ tierName, newTotal, outlook }) => ({
+  cheapest_tier: ({ tierName, newTotal, framerateClause }) => ({
     tone: 'warning',
-    message: `No tier is within your budget; the cheapest is ${tierName}, at ${newTotal}${outlook}.`,
+    message: `No tier is within your budget; the cheapest is ${tierName}, at ${newTotal}${framerateClause}.`,
     actionLabel: `Switch to ${tierName}`,
   }),
   faster_tier: ({ gameName, fps, newFps, tierName, difference }) => ({
@@ -53,7 +53,7 @@ const ADVICE = {
 };
 
 /** The end of a sentence that suggests a cheaper build: its framerates, and a remedy if they are low. */
-function describeOutlook(predictions, { games, input }) {
+function describeNewFramerates(predictions, { games, input }) {
   const framerates = summariseFramerates(predictions, games, input.resolution);
   if (!framerates) return '';
   const isSlow = predictions.some(
@@ -77,7 +77,7 @@ export function describeAdvice({ code, gameId, numbers, inputChange }, build, ne
     fps: formatFps(numbers.fps),
     newFps: formatFps(numbers.newFps),
     newTotal: formatPounds(numbers.newTotalPence),
-    outlook: describeOutlook(newPredictions, build),
+    framerateClause: describeNewFramerates(newPredictions, build),
     newResolution: inputChange?.resolution,
     tierName: TIER_APPEARANCE[inputChange?.tierChoice]?.name,
     difference: formatPriceDifference(numbers.priceDifferencePence),

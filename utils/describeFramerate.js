@@ -57,9 +57,12 @@ export function summariseFramerates(predictions, games, resolution) {
 }
 
 /** Explains why the dearer of two builds is slower in some games, or returns null. */
-export function describeDearerButSlower({ dearerButSlowerGameIds, isVendorDifferent }, games) {
-  if (dearerButSlowerGameIds.length === 0) return null;
-  const names = formatList(dearerButSlowerGameIds.map((gameId) => findGameName(games, gameId)));
+export function describeSlowerAtHigherPrice(
+  { slowerAtHigherPriceGameIds, isVendorDifferent },
+  games,
+) {
+  if (slowerAtHigherPriceGameIds.length === 0) return null;
+  const names = formatList(slowerAtHigherPriceGameIds.map((gameId) => findGameName(games, gameId)));
   const cause = isVendorDifferent
     ? 'some games run better on one make of graphics card, AMD or Nvidia'
     : 'the published results for these parts are close';

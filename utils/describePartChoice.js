@@ -38,7 +38,7 @@ export function describePartChoice(part, build, explanation) {
   const fit = FIT_SENTENCES[part.category](checkCompatibility(build.parts), build.input);
   if (!explanation) return ['It was our pick when this build was saved.', fit];
 
-  const { cheaperCandidates, nextDearer } = explanation;
+  const { cheaperCandidates, nextByPrice } = explanation;
   return [
     describeSelection(explanation, build.tier),
     fit,
@@ -46,9 +46,9 @@ export function describePartChoice(part, build, explanation) {
       ({ part: cheaper, reasons }) =>
         `The ${cheaper.name} (${formatPounds(cheaper.pricePence)}) is cheaper but won’t work here. ${describeFailureReasons(reasons)}`,
     ),
-    ...(nextDearer
+    ...(nextByPrice
       ? [
-          `The next option, the ${nextDearer.part.name}, costs ${formatPriceDifference(nextDearer.priceDifferencePence)}.`,
+          `The next option, the ${nextByPrice.part.name}, costs ${formatPriceDifference(nextByPrice.priceDifferencePence)}.`,
         ]
       : []),
   ];

@@ -1,6 +1,6 @@
 const DAY_FORMAT = { day: 'numeric', month: 'short' };
 
-const calendarFormats = {
+const FORMATS_BY_DATE_LENGTH = {
   4: { year: 'numeric' },
   7: { month: 'short', year: 'numeric' },
   10: { ...DAY_FORMAT, year: 'numeric' },
@@ -9,7 +9,7 @@ const calendarFormats = {
 /** Formats YYYY-MM-DD, YYYY-MM or YYYY as "27 Oct 2026", "Oct 2026" or "2026" in any time zone. */
 export function formatCalendarDate(isoDate) {
   return new Date(isoDate).toLocaleDateString('en-GB', {
-    ...calendarFormats[isoDate.length],
+    ...FORMATS_BY_DATE_LENGTH[isoDate.length],
     timeZone: 'UTC',
   });
 }
@@ -21,5 +21,5 @@ export function formatRelativeDay(timestamp, now = new Date()) {
   if (date.toDateString() === now.toDateString()) return 'today';
   if (date.toDateString() === yesterday.toDateString()) return 'yesterday';
   const isSameYear = date.getFullYear() === now.getFullYear();
-  return date.toLocaleDateString('en-GB', isSameYear ? DAY_FORMAT : calendarFormats[10]);
+  return date.toLocaleDateString('en-GB', isSameYear ? DAY_FORMAT : FORMATS_BY_DATE_LENGTH[10]);
 }

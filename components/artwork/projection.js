@@ -12,10 +12,10 @@ const FAN_BLADE_COUNT = 7;
 
 /** Returns the SVG coordinates of a point, in millimetres. */
 export function projectPoint(x, y, z) {
-  const nearness = x * Math.sin(YAW_RADIANS) - z * Math.cos(YAW_RADIANS);
+  const viewDepth = x * Math.sin(YAW_RADIANS) - z * Math.cos(YAW_RADIANS);
   return {
     x: x * Math.cos(YAW_RADIANS) + z * Math.sin(YAW_RADIANS),
-    y: nearness * Math.sin(PITCH_RADIANS) - y * Math.cos(PITCH_RADIANS),
+    y: viewDepth * Math.sin(PITCH_RADIANS) - y * Math.cos(PITCH_RADIANS),
   };
 }
 

@@ -34,13 +34,13 @@ function CaseCard({ option, games, resolution, onChange }) {
   const isSelected = useSelector((state) => selectIsCaseSelected(state, casePart.id));
   const isCompact = useIsCompact();
   const isStacked = useIsStacked();
-  const doesFit = recommendation.status === 'ok';
+  const isFitting = recommendation.status === 'ok';
   const notes = getNotes(recommendation);
   const size = describeCaseSize(casePart.specs);
   const price = formatPounds(casePart.pricePence);
   const badge = getBadge(recommendation);
   // A case can change other parts too, so its own price does not tell what it adds.
-  const summary = doesFit
+  const summary = isFitting
     ? `PC total ${formatPounds(recommendation.totalPence)}`
     : 'Even with this tier’s smallest parts:';
 
@@ -48,8 +48,8 @@ function CaseCard({ option, games, resolution, onChange }) {
     <View>
       <PressableCard
         aria-label={[casePart.name, size, price, badge.label, summary, ...notes].join(', ')}
-        isSelected={isSelected && doesFit}
-        disabled={!doesFit}
+        isSelected={isSelected && isFitting}
+        disabled={!isFitting}
         onPress={() => onChange({ caseId: casePart.id })}
         style={[styles.card, alternative && styles.openCard]}
       >
@@ -58,18 +58,18 @@ function CaseCard({ option, games, resolution, onChange }) {
             specs={casePart.specs}
             size={isCompact ? 88 : 112}
             hasGpu={recommendation.parts?.gpu !== null}
-            isDimmed={!doesFit}
+            isDimmed={!isFitting}
             isToScale
           />
           <View style={[styles.details, !isStacked && layoutStyles.fill]}>
-            <Typography variant="row" tone={doesFit ? 'text' : 'tertiary'}>
+            <Typography variant="row" tone={isFitting ? 'text' : 'tertiary'}>
               {casePart.name}
             </Typography>
-            <Typography variant="caption" tone={doesFit ? 'secondary' : 'tertiary'}>
+            <Typography variant="caption" tone={isFitting ? 'secondary' : 'tertiary'}>
               {size}
             </Typography>
             <View style={layoutStyles.spreadRow}>
-              <Typography variant="section" tone={doesFit ? 'text' : 'tertiary'}>
+              <Typography variant="section" tone={isFitting ? 'text' : 'tertiary'}>
                 {price}
               </Typography>
               <View>
@@ -83,7 +83,11 @@ function CaseCard({ option, games, resolution, onChange }) {
         </View>
         {notes.map((note) => (
           <View key={note} style={styles.note}>
-            <Icon name={doesFit ? 'swap-horizontal' : 'alert'} size={16} color={palette.warning} />
+            <Icon
+              name={isFitting ? 'swap-horizontal' : 'alert'}
+              size={16}
+              color={palette.warning}
+            />
             <Typography variant="caption" tone="warning" style={layoutStyles.fill}>
               {note}
             </Typography>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsStacked } from '../../hooks/useLayoutDensity';
 import { getNeighbouringTiers } from '../../recommender/getNeighbouringTiers';
 import { layoutStyles } from '../../styles/layoutStyles';
-import { describeDearerButSlower } from '../../utils/describeFramerate';
+import { describeSlowerAtHigherPrice } from '../../utils/describeFramerate';
 import Section from '../ui/Section';
 import TextButton from '../ui/TextButton';
 import Typography from '../ui/Typography';
@@ -14,7 +14,7 @@ export default function NeighbouringTiersSection({ catalogueIndex, build, onComp
   const { below, above } = getNeighbouringTiers(catalogueIndex, build.input);
   const neighbours = [below, above].filter(Boolean);
   const notes = neighbours
-    .map(({ difference }) => difference && describeDearerButSlower(difference, build.games))
+    .map(({ difference }) => difference && describeSlowerAtHigherPrice(difference, build.games))
     .filter(Boolean);
 
   return (

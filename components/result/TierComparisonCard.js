@@ -6,7 +6,11 @@ import { isWithinBudget } from '../../recommender/prices';
 import { layoutStyles } from '../../styles/layoutStyles';
 import { describeOverBudget } from '../../utils/describeBudget';
 import { describeFailureReasons } from '../../utils/describeFit';
-import { describeDearerButSlower, findGameName, formatFps } from '../../utils/describeFramerate';
+import {
+  describeSlowerAtHigherPrice,
+  findGameName,
+  formatFps,
+} from '../../utils/describeFramerate';
 import { formatPounds, formatPriceDifference } from '../../utils/formatMoney';
 import { capitalise } from '../../utils/formatText';
 import IconBadge from '../ui/IconBadge';
@@ -15,9 +19,9 @@ import Typography from '../ui/Typography';
 import BudgetStatus from './BudgetStatus';
 import ComparedFramerate from './ComparedFramerate';
 
-function describeAction(isCurrent, doesFit) {
+function describeAction(isCurrent, isFitting) {
   if (isCurrent) return 'Your current tier';
-  return doesFit ? 'Tap to switch' : 'Tap to switch and pick another case';
+  return isFitting ? 'Tap to switch' : 'Tap to switch and pick another case';
 }
 
 /** `current` is the current tier's recommendation. */
@@ -25,23 +29,23 @@ export default function TierComparisonCard({ option, current, games, budgetPence
   const { tier, isCurrent, recommendation } = option;
   const { name, icon, color } = TIER_APPEARANCE[tier];
   const { status, parts, totalPence, predictions = [], failureReasons } = recommendation;
-  const doesFit = status === 'ok';
-  const isComparable = doesFit && !isCurrent && current.status === 'ok';
+  const isFitting = status === 'ok';
+  const isComparable = isFitting && !isCurrent && current.status === 'ok';
   const difference = isComparable ? compareBuilds(current, recommendation) : null;
 
-  const headline = doesFit ? formatPounds(totalPence) : 'Doesn’t fit';
+  const headline = isFitting ? formatPounds(totalPence) : 'Doesn’t fit';
   const priceChange =
     difference && capitalise(formatPriceDifference(difference.priceDifferencePence));
-  const summary = doesFit
+  const summary = isFitting
     ? `${parts.gpu?.specs.gpuModel ?? 'Integrated graphics'} with ${parts.cpu.name}`
     : describeFailureReasons(failureReasons);
-  const note = difference && describeDearerButSlower(difference, games);
+  const note = difference && describeSlowerAtHigherPrice(difference, games);
   const label = [
     name,
     headline,
     priceChange,
     isWithinBudget(totalPence, budgetPence) && 'within budget',
-    doesFit && describeOverBudget(totalPence, budgetPence),
+    isFitting && describeOverBudget(totalPence, budgetPence),
     summary,
     ...predictions.map(({ gameId, fps }) => `${findGameName(games, gameId)} ${formatFps(fps)}`),
     note,
@@ -59,11 +63,11 @@ export default function TierComparisonCard({ option, current, games, budgetPence
         <View style={styles.title}>
           <Typography variant="section">{name}</Typography>
           <Typography variant="caption" tone="link">
-            {describeAction(isCurrent, doesFit)}
+            {describeAction(isCurrent, isFitting)}
           </Typography>
         </View>
         <View style={styles.price}>
-          <Typography variant="figure" tone={doesFit ? 'text' : 'tertiary'}>
+          <Typography variant="figure" tone={isFitting ? 'text' : 'tertiary'}>
             {headline}
           </Typography>
           {priceChange && (
@@ -73,8 +77,8 @@ export default function TierComparisonCard({ option, current, games, budgetPence
           )}
         </View>
       </View>
-      {doesFit && <BudgetStatus totalPence={totalPence} budgetPence={budgetPence} />}
-      <Typography variant="caption" tone={doesFit ? 'secondary' : 'warning'}>
+      {isFitting && <BudgetStatus totalPence={totalPence} budgetPence={budgetPence} />}
+      <Typography variant="caption" tone={isFitting ? 'secondary' : 'warning'}>
         {summary}
       </Typography>
       {predictions.map((prediction) => (

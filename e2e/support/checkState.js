@@ -7,20 +7,20 @@ const VIEWPORTS = {
   desktop: { width: 1280, height: 800 },
 };
 // Long enough for the transitions that JavaScript drives, which `getAnimations` does not list.
-const SETTLE_MS = 600;
+const TRANSITION_WAIT_MS = 600;
 
 async function captureScreenshots(page, name, subject) {
   for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
     await page.setViewportSize(viewport);
     await subject?.evaluate((element) => element.scrollIntoView({ block: 'start' }));
-    await page.waitForTimeout(SETTLE_MS);
+    await page.waitForTimeout(TRANSITION_WAIT_MS);
     await page.screenshot({ path: `screenshots/${viewportName}/${name}.png` });
   }
   await page.setViewportSize(VIEWPORTS.phone);
 }
 
 async function expectNoAccessibilityViolations(page, name) {
-  await page.waitForTimeout(SETTLE_MS);
+  await page.waitForTimeout(TRANSITION_WAIT_MS);
   const { violations } = await new AxeBuilder({ page }).analyze();
   const summaries = violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),

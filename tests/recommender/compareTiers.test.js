@@ -87,7 +87,7 @@ describe('compareBuilds', () => {
     const other = createBuild(150_000, 'RX 9070 XT', { fps: 80, ...overrides });
     expect(compareBuilds(base, other)).toMatchObject({
       framerates: [{ fpsDifference: null }],
-      dearerButSlowerGameIds: [],
+      slowerAtHigherPriceGameIds: [],
     });
   });
 
@@ -96,14 +96,14 @@ describe('compareBuilds', () => {
     ['RX 9070 XT', false],
   ])('flags a dearer, slower %s with isVendorDifferent %s', (gpuModel, isVendorDifferent) => {
     expect(compareBuilds(base, createBuild(150_000, gpuModel, { fps: 95 }))).toMatchObject({
-      dearerButSlowerGameIds: ['game'],
+      slowerAtHigherPriceGameIds: ['game'],
       isVendorDifferent,
     });
   });
 
   test('flags the base when a cheaper build is faster', () => {
     const other = createBuild(90_000, 'RTX 5070', { fps: 105 });
-    expect(compareBuilds(base, other).dearerButSlowerGameIds).toEqual(['game']);
+    expect(compareBuilds(base, other).slowerAtHigherPriceGameIds).toEqual(['game']);
   });
 });
 

@@ -71,13 +71,13 @@ const inputArbitrary = fc
 
 // The oracle restates the rules and shares no code with the recommender.
 function isBuildable([gpu, cpu, board, cooler, ram, drive, psu], enclosure, storageTb) {
-  const exceeds = (value, limit) => value !== null && limit !== null && value > limit;
+  const isOverLimit = (value, limit) => value !== null && limit !== null && value > limit;
   const isCardRejected =
     gpu &&
     (gpu.lengthMm > enclosure.maxGpuMm ||
-      exceeds(gpu.slotWidth, enclosure.maxGpuSlots) ||
-      exceeds(gpu.pcie8pinCount, psu.pcie8pinCount) ||
-      exceeds(gpu.pcie16pinCount, psu.pcie16pinCount));
+      isOverLimit(gpu.slotWidth, enclosure.maxGpuSlots) ||
+      isOverLimit(gpu.pcie8pinCount, psu.pcie8pinCount) ||
+      isOverLimit(gpu.pcie16pinCount, psu.pcie16pinCount));
   return (
     !isCardRejected &&
     drive.capacityTb === storageTb &&
@@ -88,7 +88,7 @@ function isBuildable([gpu, cpu, board, cooler, ram, drive, psu], enclosure, stor
     cooler.heightMm <= enclosure.maxCoolerMm &&
     enclosure.formFactors.includes(board.formFactor) &&
     enclosure.psuFormFactors.includes(psu.formFactor) &&
-    !exceeds(psu.lengthMm, enclosure.maxPsuMm)
+    !isOverLimit(psu.lengthMm, enclosure.maxPsuMm)
   );
 }
 
@@ -103,15 +103,18 @@ function searchExhaustively(catalogue, { caseId, igpuMode, storageTb }) {
   if (igpuMode) lists.splice(0, 2, [null], [findPart('apu')]);
   const casePart = findPart(caseId);
 
-  function search(chosen) {
+  function findFirstBuild(chosen) {
     if (chosen.length === lists.length) {
       const specs = chosen.map((part) => part?.specs);
       return isBuildable(specs, casePart.specs, storageTb) ? chosen : null;
     }
-    return lists[chosen.length].reduce((found, part) => found ?? search([...chosen, part]), null);
+    return lists[chosen.length].reduce(
+      (found, part) => found ?? findFirstBuild([...chosen, part]),
+      null,
+    );
   }
 
-  const parts = search([]);
+  const parts = findFirstBuild([]);
   return (
     parts && {
       ids: parts.map((part) => part?.id ?? null),
@@ -177,7 +180,7 @@ test('has a reason for every cheaper candidate that it skipped', () => {
 
 test('recommends the same build after links change and arrays are shuffled', () => {
   const shuffle = (items) => fc.shuffledSubarray(items, { minLength: items.length });
-  const withShuffledParts = catalogueArbitrary.chain((catalogue) =>
+  const shuffledCatalogueArbitrary = catalogueArbitrary.chain((catalogue) =>
     fc.tuple(fc.constant(catalogue), shuffle(catalogue.parts)),
   );
   const reverseCandidates = (rule) => ({
@@ -189,7 +192,7 @@ test('recommends the same build after links change and arrays are shuffled', () 
   const input = createInput({ caseId: null });
 
   fc.assert(
-    fc.property(withShuffledParts, ([catalogue, parts]) => {
+    fc.property(shuffledCatalogueArbitrary, ([catalogue, parts]) => {
       const shuffled = {
         ...catalogue,
         parts: parts.map((part, index) => ({

@@ -28,14 +28,14 @@ test('gives the rule that each cheaper candidate failed', () => {
 });
 
 test('names the next dearer candidate that is compatible', () => {
-  expect(explainById('selected').nextDearer).toMatchObject({
+  expect(explainById('selected').nextByPrice).toMatchObject({
     part: { id: 'dearer' },
     priceDifferencePence: 2500,
   });
 });
 
 test('has no alternatives for the only candidate', () => {
-  expect(explainById('gpu')).toMatchObject({ cheaperCandidates: [], nextDearer: null });
+  expect(explainById('gpu')).toMatchObject({ cheaperCandidates: [], nextByPrice: null });
 });
 
 test.each([

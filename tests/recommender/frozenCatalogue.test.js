@@ -13,7 +13,7 @@ function createReferenceInput(overrides) {
   return createInput({ gameIds: ['fortnite'], caseId: 'nzxt-h3-flow', ...overrides });
 }
 
-function recommendFor(overrides) {
+function getRecommendation(overrides) {
   return recommendBuild(catalogueIndex, createReferenceInput(overrides));
 }
 
@@ -32,7 +32,7 @@ describe('reference results', () => {
     ['overlord', 'amd-ryzen-7-9800x3d', 'inno3d-x3-rtx-5080', 341254],
     ['ascended', 'amd-ryzen-9-9950x3d', 'msi-gaming-trio-oc-rtx-5090', 795355],
   ])('%s with %s and %s totals %i pence', (tierChoice, cpu, gpu, totalPence) => {
-    expect(recommendFor({ tierChoice, igpuMode: gpu === null })).toMatchObject({
+    expect(getRecommendation({ tierChoice, igpuMode: gpu === null })).toMatchObject({
       partIds: { cpu, gpu },
       totalPence,
     });
@@ -42,13 +42,14 @@ describe('reference results', () => {
     'integrated graphics saves £539 in %s',
     (caseId) => {
       const savingPence =
-        recommendFor({ caseId }).totalPence - recommendFor({ caseId, igpuMode: true }).totalPence;
+        getRecommendation({ caseId }).totalPence -
+        getRecommendation({ caseId, igpuMode: true }).totalPence;
       expect(savingPence).toBe(53_900);
     },
   );
 
   test('Ascended in the Fractal North swaps to the shorter Zotac card', () => {
-    expect(recommendFor({ tierChoice: 'ascended', caseId: 'fractal-north' })).toMatchObject({
+    expect(getRecommendation({ tierChoice: 'ascended', caseId: 'fractal-north' })).toMatchObject({
       partIds: { gpu: 'zotac-solid-oc-rtx-5090' },
       totalPence: 937256,
       gpuSwap: { reasons: [{ code: 'gpu_length', required: 359, available: 355 }] },
@@ -61,7 +62,7 @@ describe('reference results', () => {
   });
 
   test.each([false, true])('Elden Ring shows its 60 fps cap with streaming %s', (streaming) => {
-    const { predictions } = recommendFor({ gameIds: ['elden-ring'], streaming });
+    const { predictions } = getRecommendation({ gameIds: ['elden-ring'], streaming });
     expect(predictions).toMatchObject([{ fps: 60, frameCapFps: 60 }]);
   });
 });
@@ -72,7 +73,7 @@ describe('journeys', () => {
     const input = createReferenceInput({ gameIds, resolution: '4K' });
     const { inputChange } = getAdvice(catalogueIndex, input, 150_000);
 
-    expect(recommendFor(applyInputChange(catalogueIndex, input, inputChange))).toMatchObject({
+    expect(getRecommendation(applyInputChange(catalogueIndex, input, inputChange))).toMatchObject({
       tier: 'scout',
       totalPence: 140185,
       predictions: [{ fps: expect.any(Number) }, { fps: expect.any(Number) }],

@@ -6,31 +6,31 @@ import {
   createInput,
 } from '../support/catalogueFactories';
 
-function recommendFrom(catalogueOverrides, inputOverrides) {
+function getRecommendation(catalogueOverrides, inputOverrides) {
   return recommendBuild(createCatalogueIndex(catalogueOverrides), createInput(inputOverrides));
 }
 
 describe('selection', () => {
   test('sums the eight prices', () => {
-    expect(recommendFrom({ gpu: [{ pricePence: 49_999 }] }).totalPence).toBe(119_999);
+    expect(getRecommendation({ gpu: [{ pricePence: 49_999 }] }).totalPence).toBe(119_999);
   });
 
   test('breaks a price tie by id', () => {
-    expect(recommendFrom({ ram: [{ id: 'b' }, { id: 'a' }] }).partIds.ram).toBe('a');
+    expect(getRecommendation({ ram: [{ id: 'b' }, { id: 'a' }] }).partIds.ram).toBe('a');
   });
 
   test('selects a drive of the requested size', () => {
     const storage = [{ id: '2tb' }, { id: '4tb', capacityTb: 4, pricePence: 30_000 }];
-    expect(recommendFrom({ storage }, { storageTb: 4 }).partIds.storage).toBe('4tb');
+    expect(getRecommendation({ storage }, { storageTb: 4 }).partIds.storage).toBe('4tb');
   });
 
   test('fits a 348 mm card in a case that takes 348 mm', () => {
-    const { status } = recommendFrom({ gpu: [{ lengthMm: 348 }], case: [{ maxGpuMm: 348 }] });
+    const { status } = getRecommendation({ gpu: [{ lengthMm: 348 }], case: [{ maxGpuMm: 348 }] });
     expect(status).toBe('ok');
   });
 
   test('selects the 850 W PSU when the requirement is 802.5 W', () => {
-    const { partIds } = recommendFrom({
+    const { partIds } = getRecommendation({
       cpu: [{ tdpW: 120 }],
       gpu: [{ boardPowerW: 340 }],
       psu: [750, 800, 850].map((watts) => ({ id: `${watts}w`, watts, pricePence: watts })),
@@ -39,7 +39,7 @@ describe('selection', () => {
   });
 
   test('selects the SFX PSU for a case that takes only SFX', () => {
-    const { partIds } = recommendFrom({
+    const { partIds } = getRecommendation({
       psu: [{ pricePence: 1 }, { id: 'sfx', formFactor: 'sfx' }],
       case: [{ psuFormFactors: ['sfx'] }],
     });
@@ -47,7 +47,7 @@ describe('selection', () => {
   });
 
   test('selects the dearer PSU when the cheapest has too few 8-pin cables', () => {
-    const { partIds } = recommendFrom({
+    const { partIds } = getRecommendation({
       gpu: [{ pcie8pinCount: 3 }],
       psu: [
         { pcie8pinCount: 2, pricePence: 1 },
@@ -59,11 +59,11 @@ describe('selection', () => {
 
   test('selects DDR5 for a DDR5 board when DDR4 is cheaper', () => {
     const ram = [{ memoryType: 'DDR4', pricePence: 1 }, { id: 'ddr5' }];
-    expect(recommendFrom({ ram }).partIds.ram).toBe('ddr5');
+    expect(getRecommendation({ ram }).partIds.ram).toBe('ddr5');
   });
 
   test('selects the next CPU when the cheapest has no board that fits the case', () => {
-    const { partIds } = recommendFrom({
+    const { partIds } = getRecommendation({
       cpu: [{ id: 'am4-cpu', socket: 'AM4', pricePence: 1 }, { id: 'am5-cpu' }],
       motherboard: [{ socket: 'AM4' }, { id: 'am5-itx', formFactor: 'itx' }],
       cooler: [{ sockets: ['AM4', 'AM5'] }],
@@ -73,7 +73,7 @@ describe('selection', () => {
   });
 
   test('uses the curated case that gives the cheapest build when none is chosen', () => {
-    const { partIds } = recommendFrom(
+    const { partIds } = getRecommendation(
       {
         psu: [{}, { id: 'sfx', formFactor: 'sfx', pricePence: 20_000 }],
         case: [
@@ -102,7 +102,7 @@ describe('GPU swap', () => {
   };
 
   test('names the preferred card, the reason and the price difference', () => {
-    expect(recommendFrom(catalogueOverrides).gpuSwap).toMatchObject({
+    expect(getRecommendation(catalogueOverrides).gpuSwap).toMatchObject({
       preferredGpu: { id: 'thick' },
       reasons: [{ code: 'gpu_slots', required: 3.5, available: 3 }],
       priceDifferencePence: 4000,
@@ -110,25 +110,25 @@ describe('GPU swap', () => {
   });
 
   test('gives the link and framerate of the substituted card', () => {
-    expect(recommendFrom(catalogueOverrides)).toMatchObject({
+    expect(getRecommendation(catalogueOverrides)).toMatchObject({
       parts: { gpu: { affiliateUrl: 'https://shop.example/slim' } },
       predictions: [{ fps: 110 }],
     });
   });
 
   test('is null when the preferred card fits', () => {
-    expect(recommendFrom(catalogueOverrides, { caseId: 'tower' }).gpuSwap).toBeNull();
+    expect(getRecommendation(catalogueOverrides, { caseId: 'tower' }).gpuSwap).toBeNull();
   });
 
   test('is null when the cheaper card is ruled out in every case', () => {
     const gpu = [{ id: 'unpowered', boardPowerW: 900, pricePence: 1 }, {}];
-    expect(recommendFrom({ gpu }).gpuSwap).toBeNull();
+    expect(getRecommendation({ gpu }).gpuSwap).toBeNull();
   });
 });
 
 describe('failure reasons', () => {
   test('names both lengths when the shortest card is 1 mm too long', () => {
-    const recommendation = recommendFrom({
+    const recommendation = getRecommendation({
       gpu: [{ id: 'longer', lengthMm: 360, pricePence: 1 }, { lengthMm: 348 }],
       case: [{ maxGpuMm: 347 }],
     });
@@ -140,7 +140,7 @@ describe('failure reasons', () => {
   });
 
   test('lists every limit in the order GPU, cooler, motherboard, PSU', () => {
-    const { failureReasons } = recommendFrom({
+    const { failureReasons } = getRecommendation({
       case: [
         {
           maxGpuMm: 200,
@@ -165,13 +165,13 @@ describe('failure reasons', () => {
       { id: 'long', lengthMm: 400 },
       { id: 'thick', slotWidth: 5 },
     ];
-    expect(recommendFrom({ gpu }).failureReasons).toEqual([
+    expect(getRecommendation({ gpu }).failureReasons).toEqual([
       { code: 'gpu_slots', required: 5, available: 4, partId: 'thick' },
     ]);
   });
 
   test('names the wattage when the only PSU that fits the case is too small', () => {
-    const { failureReasons } = recommendFrom({
+    const { failureReasons } = getRecommendation({
       psu: [{}, { id: 'sfx', formFactor: 'sfx', watts: 450 }],
       case: [{ psuFormFactors: ['sfx'] }],
     });
@@ -186,23 +186,29 @@ describe('failure reasons', () => {
     ['case_unavailable', { case: [{ curated: false }] }, {}],
     ['no_case_fits', { case: [{ maxGpuMm: 100 }] }, { caseId: null }],
   ])('is %s for catalogue %j and input %j', (code, catalogueOverrides, inputOverrides) => {
-    const { failureReasons } = recommendFrom(catalogueOverrides, inputOverrides);
+    const { failureReasons } = getRecommendation(catalogueOverrides, inputOverrides);
     expect(failureReasons).toMatchObject([{ code }]);
   });
 });
 
 describe('integrated graphics', () => {
   test('uses the APU and no graphics card', () => {
-    expect(recommendFrom({}, { igpuMode: true }).partIds).toMatchObject({ cpu: 'apu', gpu: null });
+    expect(getRecommendation({}, { igpuMode: true }).partIds).toMatchObject({
+      cpu: 'apu',
+      gpu: null,
+    });
   });
 
   test('is ignored outside Scout at 1080p', () => {
-    const { partIds } = recommendFrom({}, { igpuMode: true, tierChoice: 'raider' });
+    const { partIds } = getRecommendation({}, { igpuMode: true, tierChoice: 'raider' });
     expect(partIds).toMatchObject({ cpu: 'cpu', gpu: 'gpu' });
   });
 
   test('has no framerate for a game measured only with a graphics card', () => {
-    const { predictions } = recommendFrom({ benchmarks: [createBenchmark()] }, { igpuMode: true });
+    const { predictions } = getRecommendation(
+      { benchmarks: [createBenchmark()] },
+      { igpuMode: true },
+    );
     expect(predictions[0].fps).toBeNull();
   });
 });
@@ -210,11 +216,11 @@ describe('integrated graphics', () => {
 describe('framerates', () => {
   test('rounds 145 fps with streaming up to 131', () => {
     const benchmarks = [createBenchmark({ avgFps: 145 })];
-    expect(recommendFrom({ benchmarks }, { streaming: true }).predictions[0].fps).toBe(131);
+    expect(getRecommendation({ benchmarks }, { streaming: true }).predictions[0].fps).toBe(131);
   });
 
   test.each([false, true])('limits 180 fps to a cap of 60 with streaming %s', (streaming) => {
-    const { predictions } = recommendFrom(
+    const { predictions } = getRecommendation(
       { games: [createGame({ frameCapFps: 60 })], benchmarks: [createBenchmark({ avgFps: 180 })] },
       { streaming },
     );
@@ -222,7 +228,7 @@ describe('framerates', () => {
   });
 
   test('omits a cap that the game does not reach', () => {
-    const { predictions } = recommendFrom({
+    const { predictions } = getRecommendation({
       games: [createGame({ frameCapFps: 300 })],
       benchmarks: [createBenchmark()],
     });
@@ -231,13 +237,13 @@ describe('framerates', () => {
 
   test('carries the method and the settings of the benchmark', () => {
     const benchmarks = [createBenchmark({ estimationMethod: 'scaled' })];
-    expect(recommendFrom({ benchmarks }).predictions).toMatchObject([
+    expect(getRecommendation({ benchmarks }).predictions).toMatchObject([
       { estimationMethod: 'scaled', conditions: { preset: 'Ultra' } },
     ]);
   });
 
   test('has no data for a custom game', () => {
-    expect(recommendFrom({}, { gameIds: ['custom-1'] }).predictions).toEqual([
+    expect(getRecommendation({}, { gameIds: ['custom-1'] }).predictions).toEqual([
       {
         gameId: 'custom-1',
         fps: null,

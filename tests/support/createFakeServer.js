@@ -131,8 +131,8 @@ export function createFakeServer({
         accessToken: fetchRequest.headers.get('Authorization')?.replace('Bearer ', '') ?? null,
       };
       requests.push(request);
-      const respond = () => handlers[request.route](request);
-      return (await overrides.get(request.route)?.(request, respond)) ?? respond();
+      const createResponse = () => handlers[request.route](request);
+      return (await overrides.get(request.route)?.(request, createResponse)) ?? createResponse();
     },
 
     createSocket(url) {
@@ -146,8 +146,8 @@ export function createFakeServer({
     },
 
     /**
-     * Answers a route, such as 'PUT /builds', with `handleRequest(request, respond)` until the
-     * returned function is called. A handler that returns nothing gets the normal response.
+     * Answers a route, such as 'PUT /builds', with `handleRequest(request, createResponse)` until
+     * the returned function is called. A handler that returns nothing gets the normal response.
      */
     overrideRoute,
 
@@ -159,8 +159,8 @@ export function createFakeServer({
     delayRoute(route) {
       let releaseResponses;
       const released = new Promise((resolve) => (releaseResponses = resolve));
-      const removeOverride = overrideRoute(route, (_request, respond) => {
-        const response = respond();
+      const removeOverride = overrideRoute(route, (_request, createResponse) => {
+        const response = createResponse();
         return released.then(() => response);
       });
       return () => {

@@ -132,12 +132,14 @@ def find_spelling_variants(tables: Tables, columns: list[Column]) -> Iterator[Pr
         for record in tables[row_type].records
         if (model := record.get_value(column))
     ]
-    usual_spellings: dict[str, str] = {}
+    most_common_spellings: dict[str, str] = {}
     for model, _ in Counter(model for _, _, model in cells).most_common():
-        usual_spellings.setdefault(normalise_name(model), model)
+        most_common_spellings.setdefault(normalise_name(model), model)
     for record, column, model in cells:
-        if model != (usual_spelling := usual_spellings[normalise_name(model)]):
-            yield record.build_problem(column, f"Other rows spell this model {usual_spelling!r}")
+        if model != (most_common_spelling := most_common_spellings[normalise_name(model)]):
+            yield record.build_problem(
+                column, f"Other rows spell this model {most_common_spelling!r}"
+            )
 
 
 def find_mixed_settings(tables: Tables) -> Iterator[Problem]:
@@ -152,14 +154,14 @@ def find_mixed_settings(tables: Tables) -> Iterator[Problem]:
                 settings[result.game_id, "source_id"].append((record, publishers[result.source_id]))
 
     for (game_id, column), values in settings.items():
-        [(usual_value, _)] = Counter(value for _, value in values).most_common(1)
+        [(most_common_value, _)] = Counter(value for _, value in values).most_common(1)
         setting_name = "publisher" if column == "source_id" else column
         for record, value in values:
-            if value != usual_value:
+            if value != most_common_value:
                 yield record.build_problem(
                     column,
                     f"Mixed settings: other rows of {game_id} have "
-                    f"{setting_name} {usual_value or ''!r}",
+                    f"{setting_name} {most_common_value or ''!r}",
                 )
 
 

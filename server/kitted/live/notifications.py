@@ -20,13 +20,13 @@ class LiveEvent(WireModel):
     user_id: UUID | None = None
 
 
-async def notify(session: AsyncSession, event: LiveEvent) -> None:
+async def send_event(session: AsyncSession, event: LiveEvent) -> None:
     await session.execute(select(func.pg_notify(CHANNEL, event.model_dump_json())))
 
 
 async def notify_catalogue_published(session: AsyncSession) -> None:
-    await notify(session, LiveEvent(type="catalogue"))
+    await send_event(session, LiveEvent(type="catalogue"))
 
 
 async def notify_sessions_revoked(session: AsyncSession, user_id: UUID) -> None:
-    await notify(session, LiveEvent(type="sessions", user_id=user_id))
+    await send_event(session, LiveEvent(type="sessions", user_id=user_id))

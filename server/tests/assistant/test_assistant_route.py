@@ -67,9 +67,9 @@ def test_failure_does_not_count_against_the_limit(create_client, chat_model):
 
 def test_hourly_limit_is_separate_for_each_user_and_for_guests(create_client):
     client = create_client(assistant_requests_per_client_per_hour=1)
-    askers = [None, sign_in(client, EMAIL), sign_in(client, OTHER_EMAIL)]
+    client_headers = [None, sign_in(client, EMAIL), sign_in(client, OTHER_EMAIL)]
 
-    statuses = [ask_question(client, headers).status_code for headers in askers * 2]
+    statuses = [ask_question(client, headers).status_code for headers in client_headers * 2]
 
     assert statuses == [200] * 3 + [429] * 3
 
