@@ -17,7 +17,10 @@ function createProject(platform) {
     modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dist'],
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/mockNativeModules.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/unmountAfterEach.js',
+      '<rootDir>/tests/support/mockNativeModules.js',
+    ],
   };
 }
 

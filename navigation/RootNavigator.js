@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import TabBar from '../components/layout/TabBar';
@@ -8,7 +9,7 @@ import BuildStack from './BuildStack';
 import { linking } from './linking';
 
 // Off by default on the web, where an inactive tab would then keep taking keyboard focus.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator();
 

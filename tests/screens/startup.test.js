@@ -7,6 +7,7 @@ import { answerTargets, continueToResult, openResult, selectGames } from '../sup
 import { createFakeServer } from '../support/createFakeServer';
 import { createTestServices } from '../support/createTestServices';
 import { pressButton, renderApp, restartApp } from '../support/renderApp';
+import { actAndFlush } from '../support/renderRuntimeHook';
 
 function createServicesWithFreshPrices() {
   const priceCheckedOn = new Date().toISOString().slice(0, 10);
@@ -58,7 +59,7 @@ test('omits "last updated" for fresh prices while online', async () => {
 
 test('builds from the cache offline and marks prices "last updated"', async () => {
   const services = await renderApp(createServicesWithFreshPrices());
-  services.setOnline(false);
+  await actAndFlush(() => services.setOnline(false));
   await restartApp(services);
   await answerTargets();
   await continueToResult();

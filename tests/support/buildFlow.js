@@ -23,7 +23,7 @@ export async function answerTargets(answers = {}) {
 }
 
 /** Tests have no layout, so a virtualised list renders only its first rows until it is given one. */
-export async function revealWholeList() {
+async function revealWholeList() {
   const list = screen.UNSAFE_getAllByType(FlatList).at(-1).findByType('RCTScrollView');
   const layout = { x: 0, y: 0, width: 390, height: 5000 };
   await actAndFlush(() => {
