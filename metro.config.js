@@ -1,9 +1,16 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { EXPO_PUBLIC_API_URL, EXPO_PUBLIC_WEB_URL, NODE_ENV } = process.env;
+if (NODE_ENV === 'production' && !EXPO_PUBLIC_API_URL) {
+  throw new Error('EXPO_PUBLIC_API_URL must be set when a release is bundled');
+}
+
 const config = getDefaultConfig(__dirname);
 const serverDirectory = path.join(__dirname, 'server', path.sep);
 
+// These are compiled into modules, so a module that was cached with other values is stale.
+config.cacheVersion = [EXPO_PUBLIC_API_URL, EXPO_PUBLIC_WEB_URL].join();
 // expo-sqlite runs as WebAssembly on the web.
 config.resolver.assetExts.push('wasm');
 config.resolver.blockList = [

@@ -68,6 +68,30 @@ test('builds and saves a PC by keyboard alone', async ({ page }) => {
   await expect(getVisibleText(page, 'Saved “Raider 4K”')).toBeVisible();
 });
 
+test('moves the focus to the title of the next step', async ({ page }) => {
+  await page.goto('/');
+  await flow.answerTargets(page);
+
+  await expect(page.getByRole('heading', { name: 'Targets' })).toBeFocused();
+});
+
+test('returns the focus to the button that opened a dialog', async ({ page }) => {
+  await openResult(page);
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Cancel');
+
+  await expect(page.getByRole('button', { name: 'Save', exact: true })).toBeFocused();
+});
+
+test('closes a dialog from any point of an enlarged window', async ({ page }) => {
+  await page.goto('/');
+  await pressButton(page, 'Add a game');
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.mouse.click(1200, 400);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('keeps keyboard focus out of a hidden tab', async ({ page }) => {
   await page.goto('/');
   await expect(getControl(page, 'checkbox', 'Fortnite')).toBeVisible();

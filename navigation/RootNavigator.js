@@ -5,6 +5,7 @@ import { enableScreens } from 'react-native-screens';
 
 import TabBar from '../components/layout/TabBar';
 import { navigationTheme } from '../styles/libraryThemes';
+import { focusCurrentScreen } from '../utils/keyboardFocus';
 import BuildStack from './BuildStack';
 import { linking } from './linking';
 
@@ -19,7 +20,12 @@ const DOCUMENT_TITLE = {
 
 export default function RootNavigator() {
   return (
-    <NavigationContainer theme={navigationTheme} linking={linking} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      theme={navigationTheme}
+      linking={linking}
+      documentTitle={DOCUMENT_TITLE}
+      onStateChange={focusCurrentScreen}
+    >
       <Tabs.Navigator
         backBehavior="history"
         screenOptions={{ headerShown: false }}

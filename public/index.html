@@ -35,6 +35,15 @@
         outline: 2px solid #a594ff;
         outline-offset: 2px;
       }
+      /* A segment of a segmented control clips what lies outside it. */
+      [role='group'] :focus-visible {
+        outline-color: #fff;
+        outline-offset: -5px;
+        border-radius: 14px;
+      }
+      h1:focus-visible {
+        outline: none;
+      }
       #splash {
         margin: auto;
         padding: 24px;

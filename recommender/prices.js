@@ -35,7 +35,6 @@ export function getOldestPriceDate(parts) {
  * @property {number} totalPence A part that is no longer listed counts at its saved price.
  * @property {number} differencePence `totalPence` minus the saved total.
  * @property {string[]} unlistedCategories
- * @property {BuildParts} currentParts The catalogue's records; `null` where no longer listed.
  */
 
 /**
@@ -59,7 +58,6 @@ export function getCurrentCost(catalogueIndex, savedParts) {
     unlistedCategories: PART_CATEGORIES.filter(
       (category) => savedParts[category] && !currentParts[category],
     ),
-    currentParts,
   };
 }
 

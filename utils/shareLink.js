@@ -55,7 +55,7 @@ const paramsSchema = v.object({
 
 /**
  * @typedef {object} SharedBuild
- * @property {'ok' | 'game_removed' | 'case_removed'} status `game_removed` when both are removed.
+ * @property {'ok'} status
  * @property {BuildInput} input Without what was removed, so `gameIds` can be empty.
  * @property {{id: string, name: string}[]} customGames Their ids, which `input.gameIds` also uses,
  *   are valid only within the link: replace them with the device's own before storing anything.
@@ -102,11 +102,6 @@ export function encodeShareQuery(input, games) {
   return `${query}&check=${computeChecksum(query)}`;
 }
 
-function getStatus(removedGameIds, removedCaseId) {
-  if (removedGameIds.length > 0) return 'game_removed';
-  return removedCaseId === null ? 'ok' : 'case_removed';
-}
-
 /**
  * Decodes the route parameters of a shared link against the current catalogue.
  *
@@ -138,7 +133,7 @@ export function decodeShareParams(catalogueIndex, routeParams) {
     tierChoice: params.tier,
   };
   return {
-    status: getStatus(removedGameIds, removedCaseId),
+    status: 'ok',
     input: { ...input, igpuMode: params.igpu === '1' && isIgpuAvailable(catalogueIndex, input) },
     customGames: gameIds.filter(isCustom).map((id) => ({ id, name: params[id].trim() })),
     removedGameIds,

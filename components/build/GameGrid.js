@@ -46,7 +46,8 @@ export default function GameGrid({ games, header, emptyState }) {
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}
-      initialNumToRender={4}
+      // A search that widens paints its first rows at once, and one more row in each frame.
+      initialNumToRender={2}
       maxToRenderPerBatch={1}
       updateCellsBatchingPeriod={16}
       windowSize={3}

@@ -40,13 +40,15 @@ function ResolutionControl({ value, onChange }) {
   }
 
   return (
-    <SegmentedButtons
-      value={value}
-      density="small"
-      buttons={RESOLUTIONS.map((resolution) => createButton(resolution, resolution === value))}
-      onValueChange={selectResolution}
-      style={styles.control}
-    />
+    <View role="group" aria-label="Screen resolution">
+      <SegmentedButtons
+        value={value}
+        density="small"
+        buttons={RESOLUTIONS.map((resolution) => createButton(resolution, resolution === value))}
+        onValueChange={selectResolution}
+        style={styles.control}
+      />
+    </View>
   );
 }
 

@@ -1,10 +1,11 @@
 import { useDeferredValue } from 'react';
+import { useSelector } from 'react-redux';
 
 import { TIER_APPEARANCE } from '../../constants/tierAppearance';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useDraftActions, useDraftSelector } from '../../hooks/useDraft';
 import { meetsResolution, resolveTier } from '../../recommender/resolveTier';
-import { selectInput } from '../../store/draftSelectors';
+import { selectBudgetPence, selectInput } from '../../store/draftSelectors';
 import ScrollContent from '../layout/ScrollContent';
 import Notice from '../ui/Notice';
 import Typography from '../ui/Typography';
@@ -18,6 +19,7 @@ export default function TargetsForm() {
   const input = useDraftSelector(selectInput);
   // The pressed control paints first; the prices and rows that follow from it paint next.
   const pricedInput = useDeferredValue(input);
+  const budgetPence = useDeferredValue(useSelector(selectBudgetPence));
   const { changeInput } = useDraftActions();
   const tier = resolveTier(catalogueIndex, pricedInput);
 
@@ -42,6 +44,7 @@ export default function TargetsForm() {
         catalogueIndex={catalogueIndex}
         input={pricedInput}
         tierChoice={input.tierChoice}
+        budgetPence={budgetPence}
         onChange={changeInput}
       />
       {!meetsResolution(catalogueIndex, tier, pricedInput.resolution) && (

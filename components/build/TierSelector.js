@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import { TIER_APPEARANCE } from '../../constants/tierAppearance';
 import { getTierInput } from '../../recommender/compareTiers';
@@ -8,7 +7,6 @@ import { TIERS } from '../../recommender/constants';
 import { estimateBuild } from '../../recommender/estimateBuild';
 import { isWithinBudget } from '../../recommender/prices';
 import { resolveTier } from '../../recommender/resolveTier';
-import { selectBudgetPence } from '../../store/draftSelectors';
 import { layoutStyles } from '../../styles/layoutStyles';
 import { palette } from '../../styles/theme';
 import Card from '../ui/Card';
@@ -17,8 +15,7 @@ import PressableCard from '../ui/PressableCard';
 import RadioMark from '../ui/RadioMark';
 import TierRow from './TierRow';
 
-function TierSelector({ catalogueIndex, input, tierChoice, onChange }) {
-  const budgetPence = useSelector(selectBudgetPence);
+function TierSelector({ catalogueIndex, input, tierChoice, budgetPence, onChange }) {
   const isAuto = tierChoice === 'auto';
   const autoTier = resolveTier(catalogueIndex, { ...input, tierChoice: 'auto' });
   const target = input.streaming ? `${input.resolution} with streaming` : input.resolution;

@@ -11,7 +11,7 @@ import StepFooter from './StepFooter';
 /** The running total. `caption` replaces the tier's name. */
 export default function TotalFooter({ caption, ...buttonProps }) {
   const estimate = useDeferredValue(useDraftSelector(selectEstimate));
-  const budgetPence = useSelector(selectBudgetPence);
+  const budgetPence = useDeferredValue(useSelector(selectBudgetPence));
 
   if (!estimate) {
     return <StepFooter figure="No build" caption="Try another tier or size" {...buttonProps} />;

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -5,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layoutStyles } from '../../styles/layoutStyles';
 import { GUTTER, MAX_COLUMN_WIDTH, palette, radii } from '../../styles/theme';
+import { captureFocus } from '../../utils/keyboardFocus';
 import IconButton from './IconButton';
 import Typography from './Typography';
 
@@ -22,6 +24,9 @@ export default function Dialog({
   children,
 }) {
   const insets = useSafeAreaInsets();
+  // Captured while rendering, before a field with `autoFocus` takes the focus.
+  const [restoreFocus] = useState(captureFocus);
+  useEffect(() => restoreFocus, [restoreFocus]);
   const animationMs = useReducedMotion() ? 1 : 160;
 
   return (
@@ -30,22 +35,20 @@ export default function Dialog({
       aria-label={title}
       animationIn="fadeIn"
       animationInTiming={animationMs}
-      backdropTransitionInTiming={animationMs}
-      backdropOpacity={1}
-      customBackdrop={
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          disabled={!isBackdropDismissive}
-          onPress={onClose}
-          style={styles.backdrop}
-        />
-      }
+      // The library's own backdrop keeps its size when a browser window is resized.
+      hasBackdrop={false}
       onBackButtonPress={onClose}
       statusBarTranslucent
       navigationBarTranslucent
       style={styles.modal}
     >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        disabled={!isBackdropDismissive}
+        onPress={onClose}
+        style={styles.backdrop}
+      />
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
         <View
           onAccessibilityEscape={onClose}
@@ -75,7 +78,7 @@ export default function Dialog({
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
-  backdrop: { flex: 1, backgroundColor: palette.scrim },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
   keyboardArea: {
     flex: 1,
     justifyContent: 'center',

@@ -21,7 +21,7 @@ DATABASE_ADVICE = """\
 Check that PostgreSQL is running and that your role may create databases:
   sudo -u postgres createuser --createdb "$USER"
 Or set DATABASE_URL in server/.env:
-  DATABASE_URL=postgresql://user:password@localhost:5432/kitted_dev"""
+  DATABASE_URL=postgresql://user:password@localhost:5432/kitted"""
 
 
 def prepare_database_or_exit(database_url: str) -> None:
