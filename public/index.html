@@ -38,8 +38,7 @@
       /* A segment of a segmented control clips what lies outside it. */
       [role='group'] :focus-visible {
         outline-color: #fff;
-        outline-offset: -5px;
-        border-radius: 14px;
+        outline-offset: -6px;
       }
       h1:focus-visible {
         outline: none;
